@@ -1,0 +1,36 @@
+import type { TextStyle } from "react-native";
+
+/** Each name is also the base name of its file in assets/fonts. */
+export const fontFamilies = {
+  display: "PlusJakartaSans-Bold",
+  scripture: "Newsreader-Regular",
+  regular: "Inter-Regular",
+  semibold: "Inter-SemiBold",
+} as const;
+
+const figures: TextStyle = { fontFamily: fontFamilies.display, fontVariant: ["tabular-nums"] };
+
+export const textStyles = {
+  walkCount: { ...figures, fontSize: 68, lineHeight: 74, letterSpacing: -2.5 },
+  count: { ...figures, fontSize: 46, lineHeight: 52, letterSpacing: -1.5 },
+  title: { fontFamily: fontFamilies.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  heading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  verseLarge: { fontFamily: fontFamilies.scripture, fontSize: 30, lineHeight: 39 },
+  verseMedium: { fontFamily: fontFamilies.scripture, fontSize: 26, lineHeight: 34 },
+  verseSmall: { fontFamily: fontFamilies.scripture, fontSize: 22, lineHeight: 30 },
+  verseInList: { fontFamily: fontFamilies.scripture, fontSize: 18, lineHeight: 25 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22 },
+  small: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  smallStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 16 },
+  label: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.9,
+    textTransform: "uppercase",
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;
