@@ -31,6 +31,12 @@ describe("generateVerses", () => {
     expect(generateSample("Sample 1:1", ["Turn left."]).verses).toMatchObject([{ text: "Turn left.", moods: [] }]);
   });
 
+  it("joins a word that the King James module splits", () => {
+    const { verses } = generateSample("Sample 1:1", ["Walk <w>bold</w> <w>ly</w>."], KING_JAMES_VERSION);
+
+    expect(verses[0].text).toBe("Walk boldly.");
+  });
+
   it("names every unknown reference", () => {
     expect(generateSample("Smaple 1:1\nSample 2:1\nSample 1:1-2", ["Turn left."]).errors).toEqual([
       "Smaple 1:1 (World English Bible): unknown reference",
@@ -42,6 +48,12 @@ describe("generateVerses", () => {
   it("treats a verse that holds only a note as unknown", () => {
     expect(generateSample("Sample 1:1", ["<note>Moved.</note>"]).errors).toEqual([
       "Sample 1:1 (World English Bible): unknown reference",
+    ]);
+  });
+
+  it("rejects a verse with a stray USFM marker", () => {
+    expect(generateSample("Sample 1:1", ["Turn \\nd leftpathgate."], KING_JAMES_VERSION).errors).toEqual([
+      "Sample 1:1 (King James Version): the module's text is corrupt",
     ]);
   });
 

@@ -8,6 +8,13 @@ import type { TranslationSource } from "./translationSources";
 
 const MAX_TEXT_LENGTH = 320;
 
+function repairSpacing(text: string, source: TranslationSource): string {
+  return source.spacingRepairs.reduce(
+    (repairedText, [splitPhrase, repairedPhrase]) => repairedText.replaceAll(splitPhrase, repairedPhrase),
+    text,
+  );
+}
+
 function createVerse(passage: Passage, text: string): Verse {
   const { id, book, chapter, firstVerse, lastVerse, moods } = passage;
   const verse = firstVerse === lastVerse ? `${firstVerse}` : `${firstVerse}-${lastVerse}`;
@@ -30,9 +37,13 @@ export function generateVerses(
       continue;
     }
 
-    const text = removeExcessQuotationMarks(excerpt.text);
+    const text = repairSpacing(removeExcessQuotationMarks(excerpt.text), source);
     if (text.length > MAX_TEXT_LENGTH) {
       errors.push(`${label}: ${text.length} characters, maximum ${MAX_TEXT_LENGTH}`);
+    }
+    // A stray USFM marker in the King James module shows that the words after it are lost.
+    if (text.includes("\\")) {
+      errors.push(`${label}: the module's text is corrupt`);
     }
     if (!startsAtSentenceBoundary(excerpt, source)) {
       errors.push(`${label}: starts inside a sentence`);

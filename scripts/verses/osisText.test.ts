@@ -27,6 +27,10 @@ describe("extractVerseText", () => {
     expect(extractVerseText("Type <divineName><w>LORD’s</w></divineName> here.")).toBe("Type LORD’s here.");
   });
 
+  it("capitalizes a divine name that the source marks in lowercase", () => {
+    expect(extractVerseText("Type <divineName>Lord</divineName> here.")).toBe("Type LORD here.");
+  });
+
   it("keeps the words that translators added", () => {
     expect(extractVerseText('The path <transChange type="added">is</transChange> dry.')).toBe("The path is dry.");
   });

@@ -19,6 +19,8 @@ function collectText(nodes: OsisNode[]): string {
     .flatMap((node) => Object.entries(node))
     .map(([name, content]) => {
       if (typeof content === "string") return content;
+      // The element means small capitals, and a few hold "Lord" or "Jah".
+      if (name === "divineName") return collectText(content).replace(/^\w+/, (word) => word.toUpperCase());
       return ELEMENTS_REPLACED_BY_SPACE.has(name) ? " " : collectText(content);
     })
     .join("");

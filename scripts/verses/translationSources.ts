@@ -7,6 +7,8 @@ export interface TranslationSource {
   endPunctuation: string[];
   /** The punctuation that the verse before a passage may end with. */
   precedingPunctuation: string[];
+  /** Phrases in which the module's word tagging splits a word with a space. */
+  spacingRepairs: [splitPhrase: string, repairedPhrase: string][];
 }
 
 export const WORLD_ENGLISH_BIBLE: TranslationSource = {
@@ -16,6 +18,7 @@ export const WORLD_ENGLISH_BIBLE: TranslationSource = {
   outputFileName: "world-english-bible.json",
   endPunctuation: [".", "?", "!"],
   precedingPunctuation: [".", "?", "!", ":"],
+  spacingRepairs: [],
 };
 
 // The 1769 punctuation separates complete sentences with colons and semicolons.
@@ -27,4 +30,11 @@ export const KING_JAMES_VERSION: TranslationSource = {
   endPunctuation: [".", "?", "!", ":", ";"],
   // It has no quotation marks: speech starts with a capital after a comma.
   precedingPunctuation: [".", "?", "!", ":", ";", ","],
+  spacingRepairs: [
+    ["bold ly", "boldly"],
+    ["what soever", "whatsoever"],
+    ["abounding there in", "abounding therein"],
+    ["carry no thing", "carry nothing"],
+    ["which can not", "which cannot"],
+  ],
 };

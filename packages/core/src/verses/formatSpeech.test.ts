@@ -27,6 +27,10 @@ describe("formatSpeech", () => {
     expect(formatSpeech({ ...SAMPLE_VERSE, text })).toBe(expectedSpeech);
   });
 
+  it("removes parentheses, which form an emoticon after a colon", () => {
+    expect(formatSpeech({ ...SAMPLE_VERSE, text: "(Turn left:)" })).toBe("Turn left. Psalm 1, verse 1.");
+  });
+
   it.each(["Turn left:", "Turn left;"])("ends %s as a sentence before the reference", (text) => {
     expect(formatSpeech({ ...SAMPLE_VERSE, text })).toBe("Turn left. Psalm 1, verse 1.");
   });

@@ -11,7 +11,7 @@ function formatSpokenReference({ book, chapter, verse }: Verse): string {
   return `${bookName}, chapter ${chapter}, ${verseRange}`;
 }
 
-/** Speech engines spell out capitals, and read "Job" as employment and "shew" as "shoe". */
+/** A speech engine can spell out capitals, and read "Job" as employment and "shew" as "shoe". */
 function respellForSpeech(text: string): string {
   return text
     .replace(/\b[A-Z]{2,}\b/g, (word) => word.charAt(0) + word.slice(1).toLowerCase())
@@ -21,7 +21,7 @@ function respellForSpeech(text: string): string {
 
 /** Returns the whole utterance: the text, then the reference. */
 export function formatSpeech(verse: Verse): string {
-  // A King James passage can end with a colon or semicolon, which would run into the reference.
-  const text = verse.text.replace(/[:;]$/, ".");
+  // The King James has ":)", which an engine can read as an emoticon, and passages that end with a colon or semicolon.
+  const text = verse.text.replace(/[()]/g, "").replace(/[:;]$/, ".");
   return respellForSpeech(`${text} ${formatSpokenReference(verse)}.`);
 }
