@@ -24,4 +24,6 @@ export * from "./verses/verse";
 export * from "./verses/verseLibrary";
 export * from "./walk/walkMachine";
 export * from "./walk/walkSession";
+export * from "./widgets/createExcerpt";
+export * from "./widgets/widgetDay";
 export * from "./widgets/widgetSnapshot";
