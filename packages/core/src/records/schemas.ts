@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { MILESTONE_INDEXES, type DayRecord } from "../days/dayRecord";
 import { isValidGoal } from "../days/goal";
+import type { MilestoneKey } from "../days/milestones";
 import { getNoteLength, MAX_NOTE_LENGTH } from "../days/moodCheckIn";
 import type { Entitlement } from "../entitlement/entitlement";
 import type { HistorySummary } from "../history/historySummary";
@@ -26,6 +27,13 @@ const count = z.number().int().nonnegative();
 const goalSteps = z.number().refine(isValidGoal);
 const mood = z.enum(MOODS).nullable();
 const index = createNumberEnumSchema(MILESTONE_INDEXES);
+
+const milestoneKeyTextSchema = z.object({ date, index: z.string().transform(Number).pipe(index) });
+
+/** Parses the parts of a link or a notification id. Returns null when they name no milestone. */
+export function parseMilestoneKey(parts: { date?: unknown; index?: unknown }): MilestoneKey | null {
+  return milestoneKeyTextSchema.safeParse(parts).data ?? null;
+}
 
 export const settingsSchema = z.object({
   goalSteps,
