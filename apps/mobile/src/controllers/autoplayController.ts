@@ -1,0 +1,65 @@
+import { clearAutoplayPending, getAutoplayPendingVerses, getYearMonth, isSameMilestone } from "@lampway/core";
+
+import { selectUnsealedVerse } from "../stores/daySelectors";
+import { putDay } from "../stores/dayStore";
+import type { ControllerContext } from "./context";
+import { parseMilestoneNotificationId, type NotificationController } from "./notificationController";
+import type { PersistenceController } from "./persistenceController";
+import type { PlaybackController } from "./playback/playbackController";
+import type { DayCommit, TodayController } from "./todayController";
+
+export interface AutoplayController {
+  /** Opens and reads the notification's verse, or opens Today when it has none that is still unsealed. */
+  openNotification(id: string): Promise<void>;
+}
+
+interface Dependencies {
+  notifications: NotificationController;
+  persistence: PersistenceController;
+  playback: PlaybackController;
+  today: TodayController;
+}
+
+/** Delivers the verses that walking unseals outside a guided walk: by speech in the foreground, else by notification. */
+export function createAutoplayController(
+  { services, stores }: ControllerContext,
+  { notifications, persistence, playback, today }: Dependencies,
+): AutoplayController {
+  function deliverPendingVerses(commit: DayCommit): void {
+    const pendingVerses = getAutoplayPendingVerses(commit.today);
+    if (pendingVerses.length === 0) return;
+
+    const { isInForeground, hasWriteFailed } = stores.status.getState();
+    if (isInForeground) {
+      putDay(stores.days, clearAutoplayPending(commit.today));
+      void persistence.saveNow();
+      for (const verse of pendingVerses) {
+        void playback.enqueueVerse(verse, "automatic");
+        void notifications.cancelUnsealed(verse);
+      }
+      return;
+    }
+    // An unseal that was not stored would happen again in the next headless run, with a second notification.
+    if (hasWriteFailed) return;
+    void notifications.notifyUnsealed(
+      pendingVerses.filter((pending) => commit.newlyUnsealedVerses.some((verse) => isSameMilestone(verse, pending))),
+    );
+  }
+
+  async function openNotification(id: string): Promise<void> {
+    await today.updateToday();
+    const milestone = parseMilestoneNotificationId(id);
+    if (milestone !== null) {
+      await persistence
+        .loadMonths([getYearMonth(milestone.date)])
+        .catch((error) => services.logger.logError("loadMonths", error));
+    }
+    const verse = milestone && selectUnsealedVerse(stores.days.getState(), milestone);
+    if (verse === null) stores.navigation.setState({ request: { screen: "today" } });
+    else playback.prioritizeVerse(verse);
+  }
+
+  today.addCommitListener(deliverPendingVerses);
+
+  return { openNotification };
+}

@@ -1,0 +1,7 @@
+import type { Services } from "../services/services";
+import type { Stores } from "../stores/stores";
+
+export interface ControllerContext {
+  services: Services;
+  stores: Stores;
+}
