@@ -12,6 +12,9 @@ import { WidgetFrame } from "./WidgetFrame";
 import type { WidgetSize } from "./widgetSize";
 import { getStepsWidgetText } from "./widgetText";
 
+/** Centres the digits: Android pads the display font this much more above them than below. */
+const COUNT_PADDING_RATIO = 0.27;
+
 interface CenteredRowProps {
   top: number;
   height: number;
@@ -47,6 +50,7 @@ export function StepsWidget({ day, size }: StepsWidgetProps): ReactElement {
   const layout = getStepsWidgetLayout(size, day === null ? 0 : getGoalProgress(day));
   const { ring, ringTop, countFontSize, captionFontSize } = layout;
   const ringStyle = { width: ring.size, height: ring.size };
+  const countStyle = { ...styles.count, fontSize: countFontSize, paddingBottom: COUNT_PADDING_RATIO * countFontSize };
   const hasStreak = day !== null && day.streak !== null;
 
   return (
@@ -58,7 +62,7 @@ export function StepsWidget({ day, size }: StepsWidgetProps): ReactElement {
         {count === null ? (
           <SvgWidget svg={createLampSvg(ring.size)} style={ringStyle} />
         ) : (
-          <TextWidget text={count} allowFontScaling={false} style={{ ...styles.count, fontSize: countFontSize }} />
+          <TextWidget text={count} allowFontScaling={false} style={countStyle} />
         )}
       </CenteredRow>
       <CenteredRow top={layout.captionCenterY - captionFontSize} height={2 * captionFontSize}>

@@ -18,8 +18,7 @@ interface VerseWidgetProps {
 
 export function VerseWidget({ snapshot, size }: VerseWidgetProps): ReactElement {
   const { heading, body, accessibilityLabel } = getVerseWidgetText(snapshot);
-  const paletteName = snapshot?.verse?.palette ?? "twilight";
-  const { landscape, padding, headingHeight, bodySize } = getVerseWidgetLayout(size, paletteName);
+  const { landscape, padding, headingHeight, bodySize } = getVerseWidgetLayout(size, snapshot?.verse?.palette);
   const { lines, fontSize, lineHeight } = fitText(body, bodySize);
 
   return (

@@ -5,7 +5,7 @@ import type { WidgetSize } from "./widgetSize";
 const MAX_FONT_SIZE = 22;
 const MIN_FONT_SIZE = 14;
 /** The scripture font's metrics, in multiples of the font size. The width is above the average of most lines. */
-const CHARACTER_WIDTH = 0.44;
+const CHARACTER_WIDTH = 0.46;
 const LINE_HEIGHT = 1.25;
 
 export interface FittedText {

@@ -14,7 +14,10 @@ export interface VerseWidgetLayout {
   bodySize: WidgetSize;
 }
 
-export function getVerseWidgetLayout({ width, height }: WidgetSize, paletteName: PaletteName): VerseWidgetLayout {
+export function getVerseWidgetLayout(
+  { width, height }: WidgetSize,
+  paletteName: PaletteName = "twilight",
+): VerseWidgetLayout {
   const scale = height / REFERENCE_HEIGHT;
   const padding = Math.round(18 * Math.min(scale, 1));
   return {
@@ -22,7 +25,7 @@ export function getVerseWidgetLayout({ width, height }: WidgetSize, paletteName:
       width,
       height,
       palette: palettes[paletteName],
-      horizonY: 158 * scale,
+      horizonY: 161 * scale,
       scale: 0.6 * scale,
       sunRadius: 0,
       hasPath: false,

@@ -30,7 +30,7 @@ export function getStepsWidgetText(day: WidgetDay | null): StepsWidgetText {
 }
 
 export function getVerseWidgetText(snapshot: WidgetSnapshot | null): VerseWidgetText {
-  const prompt = snapshot === null ? "Open Lampway to begin your walk." : "Walk to unseal your first verse.";
+  const prompt = snapshot === null ? "Open Lampway to begin." : "Walk to unseal your first verse.";
   const heading = snapshot?.verse?.reference ?? "Latest verse";
   const body = snapshot?.verse?.excerpt ?? prompt;
   return { heading, body, accessibilityLabel: `${heading}. ${body}` };
