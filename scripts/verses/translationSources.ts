@@ -36,5 +36,6 @@ export const KING_JAMES_VERSION: TranslationSource = {
     ["abounding there in", "abounding therein"],
     ["carry no thing", "carry nothing"],
     ["which can not", "which cannot"],
+    ["he can not deny", "he cannot deny"],
   ],
 };
