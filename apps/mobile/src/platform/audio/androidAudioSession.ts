@@ -1,7 +1,7 @@
 import { setAudioModeAsync } from "expo-audio";
 
 import { getAndroidAudioRuntime } from "../../../modules/audio-runtime";
-import type { AudioSession, PlaybackTrigger } from "../../services/audioSession";
+import type { AudioSession } from "../../services/audioSession";
 import type { CancelTimer, Clock } from "../../services/clock";
 import type { Logger } from "../../services/services";
 import { BACKGROUND_MODE } from "./audioModes";
@@ -26,8 +26,8 @@ export function createAndroidAudioSession(clock: Clock, logger: Logger): AudioSe
       audioRuntime.addListener("onActivityDestroyed", () => interruptions.emit("interruption")),
     ];
   });
-  /** Null unless this session holds audio focus. */
-  let focusTrigger: PlaybackTrigger | null = null;
+  let hasFocus = false;
+  let hasBackgroundSession = false;
   let isAudioModeSet = false;
   let cancelCallPoll: CancelTimer | undefined;
 
@@ -39,8 +39,8 @@ export function createAndroidAudioSession(clock: Clock, logger: Logger): AudioSe
   }
 
   function handleFocusChange(focusChange: number): void {
-    if (focusTrigger === null) return;
-    if (focusChange === AUDIOFOCUS_LOSS && focusTrigger === "walk") {
+    if (!hasFocus) return;
+    if (focusChange === AUDIOFOCUS_LOSS && hasBackgroundSession) {
       // The user started music during a verse. A walk plays over that music too.
       requestFocus().catch((error: unknown) => logger.logError("requestAudioFocus", error));
     } else if (focusChange === AUDIOFOCUS_LOSS || focusChange === AUDIOFOCUS_LOSS_TRANSIENT) {
@@ -64,24 +64,26 @@ export function createAndroidAudioSession(clock: Clock, logger: Logger): AudioSe
   return {
     ...createChime(clock),
     getOutputVolume: () => getAndroidAudioRuntime().getOutputVolumeAsync(),
-    async duckOtherAudio(trigger) {
+    async duckOtherAudio() {
       // A VoIP call does not refuse focus, and `setAudioModeAsync` would switch a call to the speakerphone.
       if (await detectCall()) throw new Error("A call is in progress");
       // With no mode set, the chime's player would request its own focus, which pauses other audio.
       if (!isAudioModeSet) await setAudioModeAsync(BACKGROUND_MODE);
       isAudioModeSet = true;
       await requestFocus();
-      focusTrigger = trigger;
+      hasFocus = true;
     },
     restoreOtherAudio() {
-      focusTrigger = null;
+      hasFocus = false;
       return getAndroidAudioRuntime().abandonAudioFocusAsync();
     },
     async startBackgroundSession() {
       await getAndroidAudioRuntime().startWalkServiceAsync();
+      hasBackgroundSession = true;
       pollForCall();
     },
     stopBackgroundSession() {
+      hasBackgroundSession = false;
       cancelCallPoll?.();
       return getAndroidAudioRuntime().stopWalkServiceAsync();
     },

@@ -80,6 +80,13 @@ export function createIosAudioSession(clock: Clock, logger: Logger): AudioSessio
     }
   }
 
+  /** Other audio must be restored even when this fails. */
+  function beginBackgroundTask(): Promise<number | void> {
+    return getIosAudioRuntime()
+      .beginBackgroundTaskAsync()
+      .catch((error: unknown) => logger.logError("beginBackgroundTask", error));
+  }
+
   function endBackgroundTask(taskId: number): void {
     getIosAudioRuntime()
       .endBackgroundTaskAsync(taskId)
@@ -88,7 +95,7 @@ export function createIosAudioSession(clock: Clock, logger: Logger): AudioSessio
 
   /** If `change` fails, applies `fallbackChange` and rejects. By default, that is a second attempt. */
   async function changeState(change: Partial<SessionState>, fallbackChange = change): Promise<void> {
-    const taskId = await getIosAudioRuntime().beginBackgroundTaskAsync();
+    const taskId = await beginBackgroundTask();
     try {
       state = { ...state, ...change };
       await applyState();
@@ -97,7 +104,7 @@ export function createIosAudioSession(clock: Clock, logger: Logger): AudioSessio
       await recoverSession();
       throw error;
     } finally {
-      clock.startTimer(OUTPUT_START_DELAY_MS, () => endBackgroundTask(taskId));
+      if (taskId !== undefined) clock.startTimer(OUTPUT_START_DELAY_MS, () => endBackgroundTask(taskId));
     }
   }
 

@@ -44,6 +44,13 @@ function describeVoice(voice: SystemVoice, voiceIndex: number): Voice {
   };
 }
 
+/** iOS can list one voice in two sizes, "compact" and "super-compact", which would look identical. */
+function isFirstWithLabel(voice: Voice, voiceIndex: number, voices: Voice[]): boolean {
+  return (
+    voiceIndex === voices.findIndex(({ name, description }) => name === voice.name && description === voice.description)
+  );
+}
+
 /** Returns the English offline voices, best first: by accent, then by quality. */
 export function selectVoices(systemVoices: SystemVoice[], deviceLanguageTag: string): Voice[] {
   // Android also lists voices that are not downloaded. These two accents are the likeliest to be on the device.
@@ -61,5 +68,5 @@ export function selectVoices(systemVoices: SystemVoice[], deviceLanguageTag: str
     );
   }
 
-  return systemVoices.filter(isSuitableVoice).sort(compareVoices).map(describeVoice);
+  return systemVoices.filter(isSuitableVoice).sort(compareVoices).map(describeVoice).filter(isFirstWithLabel);
 }
