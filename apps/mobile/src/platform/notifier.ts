@@ -2,7 +2,6 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { NotificationTime, Notifier } from "../services/notifier";
-import { parseTimeOfDay } from "./timeOfDay";
 
 interface Channel {
   id: string;
@@ -25,7 +24,13 @@ function createTrigger(time: NotificationTime): Notifications.NotificationTrigge
   const channelId = CHANNELS[time.type].id;
   // A trigger that holds only a channel fires at once, on iOS too.
   if (time.type === "immediate") return { channelId };
-  return { type: Notifications.SchedulableTriggerInputTypes.DAILY, channelId, ...parseTimeOfDay(time.timeOfDay) };
+  const [hour, minute] = time.timeOfDay.split(":");
+  return {
+    type: Notifications.SchedulableTriggerInputTypes.DAILY,
+    channelId,
+    hour: Number(hour),
+    minute: Number(minute),
+  };
 }
 
 /** Sets no notification handler, so nothing is presented while the app is in the foreground. */

@@ -1,7 +1,7 @@
 import type { Day } from "date-fns";
 import Constants from "expo-constants";
-import { getCalendars, Weekday } from "expo-localization";
 import { openSettings } from "expo-linking";
+import { getCalendars, Weekday } from "expo-localization";
 
 import type { SystemInfo } from "../services/services";
 

@@ -1,6 +1,0 @@
-import type { TimeOfDay } from "@lampway/core";
-
-export function parseTimeOfDay(timeOfDay: TimeOfDay): { hour: number; minute: number } {
-  const [hour, minute] = timeOfDay.split(":");
-  return { hour: Number(hour), minute: Number(minute) };
-}
