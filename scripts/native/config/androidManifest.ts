@@ -33,11 +33,11 @@ export function parseAndroidXml<Root>(xml: string, rootTag: string): Root {
   return parser.parse(xml)[rootTag] as Root;
 }
 
-/** Returns the sorted permissions that Gradle's manifest merger keeps: all but those marked `tools:node="remove"`. */
+/** Returns the permissions that Gradle's manifest merger keeps: all but those marked `tools:node="remove"`. */
 export function mergePermissions(manifests: readonly AndroidManifest[]): string[] {
   const permissions = manifests.flatMap((manifest) => manifest["uses-permission"] ?? []);
   const removedNames = permissions.filter(({ node }) => node === "remove").map(({ name }) => name);
-  return [...new Set(permissions.map(({ name }) => name))].filter((name) => !removedNames.includes(name)).sort();
+  return [...new Set(permissions.map(({ name }) => name))].filter((name) => !removedNames.includes(name));
 }
 
 export function getApplicationElements(

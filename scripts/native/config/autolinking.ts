@@ -18,11 +18,11 @@ function resolveExpoModules(projectDirectory: string, platform: "android" | "app
   return (JSON.parse(output) as { modules: ExpoModule[] }).modules;
 }
 
-/** Returns the sorted names of the directories in modules/ that autolinking finds for `platform`. */
+/** Returns the names of the directories in modules/ that autolinking finds for `platform`. */
 export function findLinkedLocalModules(projectDirectory: string, platform: "android" | "apple"): string[] {
   const linkedNames = resolveExpoModules(projectDirectory, platform).map(({ packageName }) => packageName);
   const localNames = readdirSync(path.join(projectDirectory, "modules"));
-  return localNames.filter((name) => linkedNames.includes(name)).sort();
+  return localNames.filter((name) => linkedNames.includes(name));
 }
 
 /** Returns the Gradle project directory of every linked Expo module and React Native library. */

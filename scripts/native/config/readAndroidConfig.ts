@@ -79,7 +79,7 @@ export function readAndroidConfig(projectDirectory: string): Record<keyof typeof
     firebaseAutoInit: metaData.find(({ name }) => name === "firebase_messaging_auto_init_enabled")?.value,
     storageSizeMegabytes: /^AsyncStorage_db_size_in_MB=(.*)$/m.exec(gradleProperties)?.[1],
     widgets: readWidgets(appDirectory),
-    widgetFonts: readdirSync(path.join(appDirectory, "src/main/assets/fonts")).sort(),
+    widgetFonts: readdirSync(path.join(appDirectory, "src/main/assets/fonts")),
     localModules: findLinkedLocalModules(projectDirectory, "android"),
   };
 }

@@ -20,7 +20,7 @@ function readPrivacyDeclarations(targetDirectory: string): object {
   const infoKeys = Object.keys(readPlist(targetDirectory, "Info.plist"));
   const manifest = readPlist<PrivacyManifest>(targetDirectory, "PrivacyInfo.xcprivacy");
   return {
-    usageDescriptionKeys: infoKeys.filter((key) => key.endsWith("UsageDescription")).sort(),
+    usageDescriptionKeys: infoKeys.filter((key) => key.endsWith("UsageDescription")),
     isTracking: manifest.NSPrivacyTracking,
     collectedDataTypes: manifest.NSPrivacyCollectedDataTypes,
     reasonsByApi: Object.fromEntries(
@@ -52,14 +52,14 @@ function readWidgetTarget(projectDirectory: string): object {
     entitlements: readPlist(projectDirectory, "ios/.targets/LampwayWidgets/generated.entitlements"),
     privacy: readPrivacyDeclarations(targetDirectory),
     declaredFonts: readPlist(targetDirectory, "Info.plist").UIAppFonts,
-    bundledFonts: readdirSync(path.join(targetDirectory, "Fonts")).sort(),
+    bundledFonts: readdirSync(path.join(targetDirectory, "Fonts")),
   };
 }
 
-/** Returns the sorted distinct values of a build setting over all targets and configurations. */
+/** Returns the distinct values of a build setting over all targets and configurations. */
 function getBuildSettingValues(xcodeProject: string, settingName: string): unknown[] {
   const matches = xcodeProject.matchAll(new RegExp(`\\b${settingName} = "?([^";]+)`, "g"));
-  return [...new Set(Array.from(matches, ([, value]) => value))].sort();
+  return [...new Set(Array.from(matches, ([, value]) => value))];
 }
 
 export function readIosConfig(projectDirectory: string): Record<keyof typeof expectedIosConfig, unknown> {
