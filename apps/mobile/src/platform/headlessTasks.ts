@@ -24,13 +24,13 @@ function registerBackgroundTask(runtime: Runtime): void {
 function registerAndroidWidgetTask(runtime: Runtime): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === "WIDGET_DELETED") return;
-    await runtime.synchronizeInBackground();
-    // A new or resized widget must be drawn even when the synchronization publishes nothing.
-    renderWidget(createWidgetView(widgetInfo, runtime.widgets.getSnapshot()));
+    // A successful synchronization publishes to every widget. After a failed one, a new widget would stay blank.
+    const isSynchronized = await runtime.synchronizeInBackground();
+    if (!isSynchronized) renderWidget(createWidgetView(widgetInfo, null));
   });
 }
 
-/** Call it from the entry file: a headless run evaluates that file and mounts no component. */
+/** Call it from the entry file: a headless run on Android evaluates that file and mounts no component. */
 export function registerHeadlessTasks(runtime: Runtime): void {
   registerBackgroundTask(runtime);
   if (Platform.OS === "android") registerAndroidWidgetTask(runtime);

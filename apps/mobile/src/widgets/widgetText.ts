@@ -1,5 +1,7 @@
 import type { WidgetDay, WidgetSnapshot } from "@lampway/core";
 
+import { formatCount, formatNumber } from "../formatting/numbers";
+
 export interface StepsWidgetText {
   /** Null before onboarding. */
   count: string | null;
@@ -13,19 +15,15 @@ export interface VerseWidgetText {
   accessibilityLabel: string;
 }
 
-function formatCount(count: number): string {
-  return count.toLocaleString("en-US");
-}
-
 export function getStepsWidgetText(day: WidgetDay | null): StepsWidgetText {
   if (day === null) return { count: null, caption: "Open Lampway", accessibilityLabel: "Open Lampway" };
 
-  const count = formatCount(day.steps);
-  const goal = formatCount(day.goalSteps);
+  const count = formatNumber(day.steps);
+  const goal = formatNumber(day.goalSteps);
   const summary = `${count} of ${goal} steps.${day.goalMet ? " Goal met." : ""}`;
   if (day.streak === null) return { count, caption: `Goal ${goal}`, accessibilityLabel: summary };
 
-  const caption = `${formatCount(day.streak)} ${day.streak === 1 ? "day" : "days"}`;
+  const caption = formatCount(day.streak, "day");
   return { count, caption, accessibilityLabel: `${summary} Streak: ${caption}.` };
 }
 
