@@ -6,6 +6,7 @@ import {
   type DayRecord,
   type Entitlement,
   type KeptVerse,
+  type Mood,
   type SelectionContext,
   type Verse,
   type WalkSession,
@@ -23,6 +24,10 @@ export function createSeededRandom(seed: number): () => number {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return state / 2 ** 32;
   };
+}
+
+export function createVerses(verseIds: readonly string[], moods: Mood[]): Verse[] {
+  return verseIds.map((id) => ({ id, book: "Sample", chapter: 1, verse: "1", text: `Sample text ${id}.`, moods }));
 }
 
 export function createSelectionContext(overrides: Partial<SelectionContext> = {}): SelectionContext {
