@@ -1,6 +1,12 @@
-import { clearAutoplayPending, getAutoplayPendingVerses, getYearMonth, isSameMilestone } from "@lampway/core";
+import {
+  clearAutoplayPending,
+  getAutoplayPendingVerses,
+  getYearMonth,
+  isSameMilestone,
+  type DayRecord,
+} from "@lampway/core";
 
-import { selectUnsealedVerse } from "../stores/daySelectors";
+import { selectToday, selectUnsealedVerse } from "../stores/daySelectors";
 import { putDay } from "../stores/dayStore";
 import type { ControllerContext } from "./context";
 import { parseMilestoneNotificationId, type NotificationController } from "./notificationController";
@@ -25,20 +31,21 @@ export function createAutoplayController(
   { services, stores }: ControllerContext,
   { notifications, persistence, playback, today }: Dependencies,
 ): AutoplayController {
+  function readPendingVerses(day: DayRecord): void {
+    putDay(stores.days, clearAutoplayPending(day));
+    void persistence.saveNow();
+    for (const verse of getAutoplayPendingVerses(day)) {
+      void playback.enqueueVerse(verse, "automatic");
+      void notifications.cancelUnsealed(verse);
+    }
+  }
+
   function deliverPendingVerses(commit: DayCommit): void {
     const pendingVerses = getAutoplayPendingVerses(commit.today);
     if (pendingVerses.length === 0) return;
 
     const { isInForeground, hasWriteFailed } = stores.status.getState();
-    if (isInForeground) {
-      putDay(stores.days, clearAutoplayPending(commit.today));
-      void persistence.saveNow();
-      for (const verse of pendingVerses) {
-        void playback.enqueueVerse(verse, "automatic");
-        void notifications.cancelUnsealed(verse);
-      }
-      return;
-    }
+    if (isInForeground) return readPendingVerses(commit.today);
     // An unseal that was not stored would happen again in the next headless run, with a second notification.
     if (hasWriteFailed) return;
     void notifications.notifyUnsealed(
@@ -55,8 +62,12 @@ export function createAutoplayController(
         .catch((error) => services.logger.logError("loadMonths", error));
     }
     const verse = milestone && selectUnsealedVerse(stores.days.getState(), milestone);
-    if (verse === null) stores.navigation.setState({ request: { screen: "today" } });
-    else playback.prioritizeVerse(verse);
+    if (verse === null) return stores.navigation.setState({ request: { screen: "today" } });
+
+    // A tap can arrive before the foreground event, which would read a verse that is still pending a second time.
+    const todayRecord = selectToday(stores.days.getState());
+    if (todayRecord !== null) readPendingVerses(todayRecord);
+    playback.prioritizeVerse(verse);
   }
 
   today.addCommitListener(deliverPendingVerses);
