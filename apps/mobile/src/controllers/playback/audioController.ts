@@ -47,13 +47,22 @@ export function createAudioController({ audioSession, clock, logger }: Services)
     if (isBackgroundSessionActive && !isBackgroundSessionRequested) await endBackgroundSession();
   }
 
+  /** `call` can succeed after its timeout, when its owner has gone, so each success is followed by a release check. */
+  function acquireResource(call: Promise<void>, onAcquired: () => void): Promise<void> {
+    return waitForCall(
+      call.then(() => {
+        onAcquired();
+        void enqueueTask(releaseUnusedResources);
+      }),
+    );
+  }
+
   async function duckOtherAudio(trigger: PlaybackTrigger): Promise<void> {
     // An automatic reading's session obeys the iPhone's silent switch, so a tap or a walk cannot reuse it.
     if (duckedTrigger === "automatic" && trigger !== "automatic") await restoreOtherAudio();
     if (duckedTrigger !== null) return;
     try {
-      await waitForCall(audioSession.duckOtherAudio(trigger));
-      duckedTrigger = trigger;
+      await acquireResource(audioSession.duckOtherAudio(trigger), () => (duckedTrigger = trigger));
     } catch (error) {
       await restoreOtherAudio();
       throw error;
@@ -63,8 +72,7 @@ export function createAudioController({ audioSession, clock, logger }: Services)
   async function beginBackgroundSession(): Promise<void> {
     if (isBackgroundSessionActive) return;
     try {
-      await waitForCall(audioSession.startBackgroundSession());
-      isBackgroundSessionActive = true;
+      await acquireResource(audioSession.startBackgroundSession(), () => (isBackgroundSessionActive = true));
     } catch (error) {
       await endBackgroundSession();
       throw error;
