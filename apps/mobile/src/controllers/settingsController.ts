@@ -26,12 +26,14 @@ export function createSettingsController(
 ): SettingsController {
   async function completeOnboarding(goalSteps: number): Promise<void> {
     const todayDate = formatLocalDate(services.clock.getTimeMs());
-    stores.settings.setState((settings) => ({
-      ...scheduleGoal(settings, goalSteps, todayDate),
+    const settings = stores.settings.getState();
+    // An imported backup brings its own onboarding date and earlier goals. The default goal was never in force.
+    const schedule = settings.onboardedDate === null ? { goalSteps, previousGoals: [] } : settings;
+    stores.settings.setState({
+      ...scheduleGoal(schedule, goalSteps, todayDate),
       onboarded: true,
-      // An imported backup brings its own date.
       onboardedDate: settings.onboardedDate ?? todayDate,
-    }));
+    });
     await steps.synchronizeInitialSteps();
     await notifications.synchronizeReminder();
   }
