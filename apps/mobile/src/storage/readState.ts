@@ -67,12 +67,13 @@ export async function readMonths(
 }
 
 /** The replacement for damaged settings: someone who has day records has onboarded, and keeps their latest goal. */
-function inferSettings(recentDays: readonly DayRecord[], hasRecords: boolean): Settings {
+function inferSettings(recentDays: readonly DayRecord[], firstMonth: YearMonth | undefined): Settings {
+  if (firstMonth === undefined) return DEFAULT_SETTINGS;
   return {
     ...DEFAULT_SETTINGS,
     goalSteps: recentDays.at(-1)?.goalSteps ?? DEFAULT_SETTINGS.goalSteps,
-    onboarded: hasRecords,
-    onboardedDate: recentDays[0]?.date ?? null,
+    onboarded: true,
+    onboardedDate: recentDays[0]?.date ?? `${firstMonth}-01`,
   };
 }
 
@@ -88,7 +89,7 @@ export async function readLaunchState(values: ValueStorage): Promise<LaunchState
   const months = [...new Set([...listStoredMonths(keys, "days"), ...listStoredMonths(keys, "walks")])].sort();
   const recentMonths = months.filter((month) => month >= getYearMonth(checkpoint.endDate));
   const history = await readMonths(values, recentMonths, translation);
-  const decodeSettings = createSettingsDecoder(inferSettings(listRecords(history.daysByMonth), months.length > 0));
+  const decodeSettings = createSettingsDecoder(inferSettings(listRecords(history.daysByMonth), months[0]));
 
   return {
     ...history,
