@@ -22,6 +22,8 @@ export function createLifecycleController(
     // The first call starts Android's speech engine, which would otherwise delay the first verse.
     void playback.listVoices();
     await steps.synchronizeSteps();
+    // The date can have changed since the last snapshot, and the streak is right only after the backfill.
+    void widgets.publishSnapshot();
   }
 
   async function enterBackground(): Promise<void> {
