@@ -19,7 +19,8 @@ export interface PersistenceController {
   /** Resolves to false when a write fails. The state stays in memory and the save is retried. */
   saveNow(): Promise<boolean>;
   scheduleSave(): void;
-  deleteAllData(): Promise<void>;
+  /** Calls `onStorageCleared` just before it clears the stores. */
+  deleteAllData(onStorageCleared: () => void): Promise<void>;
   dismissDamageNotice(): Promise<void>;
 }
 
@@ -73,8 +74,9 @@ export function createPersistenceController({ services, stores }: ControllerCont
     cancelScheduledSave ??= services.clock.startTimer(DEFERRED_SAVE_DELAY_MS, () => void enqueueTask(saveState));
   }
 
-  async function deleteAllData(): Promise<void> {
+  async function deleteAllData(onStorageCleared: () => void): Promise<void> {
     await deleteState(values);
+    onStorageCleared();
     clearStores(stores);
   }
 
@@ -89,7 +91,7 @@ export function createPersistenceController({ services, stores }: ControllerCont
     loadAllMonths: () => enqueueTask(() => loadMonths(stores.days.getState().unloadedMonths)),
     saveNow: () => enqueueTask(saveState),
     scheduleSave,
-    deleteAllData: () => enqueueTask(deleteAllData),
+    deleteAllData: (onStorageCleared) => enqueueTask(() => deleteAllData(onStorageCleared)),
     dismissDamageNotice: () => enqueueTask(dismissDamageNotice),
   };
 }
