@@ -119,10 +119,11 @@ export function createWalkController(
   }
 
   async function beginWalk(): Promise<WalkStartResult> {
-    // Steps that history reports late were taken before the walk, and must not count toward it.
-    await steps.refreshTodaySteps();
+    await today.updateToday();
     if (stores.walks.getState().activeWalk !== null) return "started";
     if (stores.entitlement.getState().tier === "free") return "needsPlus";
+    // Steps that history reports late were taken before the walk, and must not count toward it.
+    await steps.refreshTodaySteps();
     const day = selectToday(stores.days.getState());
     if (day === null || !canCountSteps(stores.status.getState().stepSourceStatus)) return "needsSteps";
     applyWalk(startWalk(services.random.createUuid(), day, clock.getTimeMs()));

@@ -16,6 +16,7 @@ export interface StepController {
   synchronizeSteps(): Promise<void>;
   /** The synchronization that ends onboarding. What steps taken earlier in the day unseal waits for a tap. */
   synchronizeInitialSteps(): Promise<void>;
+  /** Reads today's steps for a walk that is about to run. What they unseal is left to that walk. */
   refreshTodaySteps(): Promise<void>;
   requestPermission(): Promise<void>;
   discardTracker(): void;
@@ -33,11 +34,11 @@ export function createStepController(
 ): StepController {
   const { services, stores } = context;
   const counter = createTodayStepCounter(context, commitTotal);
-  let isInitialSynchronization = false;
+  let silentTaskCount = 0;
 
   function commitTotal(date: LocalDate, totalSteps: number): Promise<void> {
     // A walk reads its own quarters, and a paused walk reads none.
-    const autoplay = !isInitialSynchronization && stores.walks.getState().activeWalk === null;
+    const autoplay = silentTaskCount === 0 && stores.walks.getState().activeWalk === null;
     return today.updateToday((day) => (day.date === date ? applyStepCount(day, totalSteps) : day), { autoplay });
   }
 
@@ -60,10 +61,10 @@ export function createStepController(
     await persistence.saveNow();
   }
 
-  async function synchronizeInitialSteps(): Promise<void> {
-    isInitialSynchronization = true;
-    await synchronizeSteps();
-    isInitialSynchronization = false;
+  async function runWithoutAutoplay(task: () => Promise<void>): Promise<void> {
+    silentTaskCount += 1;
+    await task();
+    silentTaskCount -= 1;
   }
 
   async function requestPermission(): Promise<void> {
@@ -89,8 +90,8 @@ export function createStepController(
 
   return {
     synchronizeSteps,
-    synchronizeInitialSteps,
-    refreshTodaySteps: counter.refreshTotal,
+    synchronizeInitialSteps: () => runWithoutAutoplay(synchronizeSteps),
+    refreshTodaySteps: () => runWithoutAutoplay(counter.refreshTotal),
     requestPermission,
     discardTracker: counter.discardTracker,
   };
