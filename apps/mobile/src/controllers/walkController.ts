@@ -49,6 +49,7 @@ export function createWalkController(
 ): WalkController {
   const { clock } = services;
   let cancelPhaseEffect: CancelEffect | null = null;
+  let isResumeRequested = false;
 
   function speakVerse(verse: UnsealedVerse): CancelEffect {
     let isCancelled = false;
@@ -130,16 +131,22 @@ export function createWalkController(
     return "started";
   }
 
+  function pauseWalk(cause: PauseCause): void {
+    isResumeRequested = false;
+    dispatchEvent({ type: "pause", cause });
+  }
+
   async function resumeWalk(): Promise<void> {
+    isResumeRequested = true;
     await steps.refreshTodaySteps();
-    dispatchEvent({ type: "resume" });
+    if (isResumeRequested) dispatchEvent({ type: "resume" });
   }
 
   today.addCommitListener((commit) => dispatchEvent({ type: "dayUpdated", day: commit.today }));
 
   return {
     beginWalk: shareConcurrentCalls(beginWalk),
-    pauseWalk: (cause) => void dispatchEvent({ type: "pause", cause }),
+    pauseWalk,
     resumeWalk: shareConcurrentCalls(resumeWalk),
     endWalk: () => dispatchEvent({ type: "end" })?.session ?? null,
   };
