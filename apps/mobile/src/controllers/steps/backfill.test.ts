@@ -54,6 +54,15 @@ describe("backfill", () => {
     expect(await loadPastDays(app)).toMatchObject([{ date: "2027-01-02" }]);
   });
 
+  it("selects no verses for a day without steps", async () => {
+    const app = await launchWithHistory({});
+    const getFraction = vi.spyOn(app.runtime.services.random, "getFraction");
+
+    await reopenApp(app);
+
+    expect(getFraction).not.toHaveBeenCalled();
+  });
+
   it("stops at the onboarding date", async () => {
     const settings = { onboardedDate: "2027-01-08" };
 

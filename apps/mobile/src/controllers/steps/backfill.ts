@@ -19,7 +19,7 @@ export async function backfillPastDays(
     const stepCount = await queryStepHistory(services, parseLocalDate(date).getTime(), endMs);
     const isStale =
       stores.days.getState().todayDate !== todayDate || stores.settings.getState().onboardedDate !== onboardedDate;
-    if (stepCount === null || isStale) return;
+    if (stepCount === null || stepCount === 0 || isStale) return;
 
     const day = calendar.getOrCreateDay(date);
     const updatedDay = applyStepCount(day, stepCount);
