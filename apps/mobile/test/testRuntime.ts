@@ -103,6 +103,18 @@ export async function launchApp(options: TestOptions = {}): Promise<TestProcess>
   return app;
 }
 
+/** Launches on a phone whose storage holds exactly `entries`. */
+export async function launchWithEntries(
+  entries: Iterable<[string, string]>,
+  device?: Partial<DeviceState>,
+): Promise<TestProcess> {
+  const app = await createTestProcess({ device });
+  app.storage.entries.clear();
+  for (const [key, value] of entries) app.storage.entries.set(key, value);
+  await app.runtime.startApp();
+  return app;
+}
+
 export async function relaunchApp(previousApp: TestProcess): Promise<TestProcess> {
   const app = previousApp.killProcess();
   await app.runtime.startApp();
