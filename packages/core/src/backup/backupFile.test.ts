@@ -57,6 +57,14 @@ describe("parseBackup", () => {
     expect(result.rejection).toEqual({ cause: "notUtf8" });
   });
 
+  it("rejects a file that ends inside a character as truncated", () => {
+    const bytes = Buffer.from(BACKUP_TEXT);
+
+    const result = parseBackup(bytes.subarray(0, bytes.indexOf("🙏") + 2), library);
+
+    expect(result.rejection).toEqual({ cause: "truncated" });
+  });
+
   it("names the path of an invalid value", () => {
     const result = parseText(replaceFields({ days: [createDayRecord(), createDayRecord({ steps: -1 })] }));
 

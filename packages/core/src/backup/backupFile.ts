@@ -72,7 +72,8 @@ function validateBackup(json: unknown, library: VerseLibrary): BackupParseResult
 export function parseBackup(bytes: Uint8Array, library: VerseLibrary): BackupParseResult {
   let text: string;
   try {
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes).trim();
+    // With `stream`, a file that ends inside a character is truncated, not invalid UTF-8.
+    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true }).trim();
   } catch {
     return rejectBackup({ cause: "notUtf8" });
   }
