@@ -43,6 +43,9 @@ describe("parseBackup", () => {
     ["a truncated file", "truncated", BACKUP_TEXT.slice(0, 400)],
     ["a truncated file with reordered keys", "truncated", JSON.stringify(BACKUP_JSON, reverseKeys, 2).slice(0, 400)],
     ["another app's JSON", "otherFormat", '{"version":1,"days":[]}'],
+    ["a backup with an added comment", "truncated", `// Comment\n${BACKUP_TEXT}`],
+    ["another app's JSON Lines", "otherFormat", '{"steps":1}\n{"steps":2}'],
+    ["an RTF document", "otherFormat", "{\\rtf1\\ansi Text}"],
     ["a JSON null", "otherFormat", "null"],
     ["a CSV file", "otherFormat", "date,steps\n2027-01-09,8000"],
     ["a newer format", "newerVersion", replaceFields({ version: 2, days: "changed" })],
@@ -65,10 +68,11 @@ describe("parseBackup", () => {
     expect(result.rejection).toEqual({ cause: "truncated" });
   });
 
-  it("names the path of an invalid value", () => {
-    const result = parseText(replaceFields({ days: [createDayRecord(), createDayRecord({ steps: -1 })] }));
-
-    expect(result.rejection).toEqual({ cause: "invalidValue", path: "days.1.steps" });
+  it.each([
+    ["days.1.steps", { days: [createDayRecord(), createDayRecord({ steps: -1 })] }],
+    ["version", { version: "1" }],
+  ])("names %s as the path of an invalid value", (path, fields) => {
+    expect(parseText(replaceFields(fields)).rejection).toEqual({ cause: "invalidValue", path });
   });
 });
 

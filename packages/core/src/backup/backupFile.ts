@@ -32,7 +32,10 @@ export type BackupRejection =
 export type BackupParseResult =
   { status: "valid"; backup: Backup } | { status: "rejected"; rejection: BackupRejection };
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().int().positive() });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown() });
+const versionSchema = z.number().int().positive();
+/** An editor can reorder the keys, so a truncated backup can lack `format`. */
+const BACKUP_START_PATTERN = /^\{\s*"(format|version|exportedAt|settings|days|keptVerses|walks)"/;
 
 export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
@@ -49,7 +52,9 @@ function rejectBackup(rejection: BackupRejection): BackupParseResult {
 function validateBackup(json: unknown, library: VerseLibrary): BackupParseResult {
   const header = headerSchema.safeParse(json);
   if (!header.success) return rejectBackup({ cause: "otherFormat" });
-  if (header.data.version > BACKUP_VERSION) return rejectBackup({ cause: "newerVersion" });
+  const version = versionSchema.safeParse(header.data.version);
+  if (!version.success) return rejectBackup({ cause: "invalidValue", path: "version" });
+  if (version.data > BACKUP_VERSION) return rejectBackup({ cause: "newerVersion" });
 
   const schemas = createRecordSchemas(library);
   const result = z
@@ -83,7 +88,8 @@ export function parseBackup(bytes: Uint8Array, library: VerseLibrary): BackupPar
   try {
     json = JSON.parse(text);
   } catch {
-    return rejectBackup({ cause: text.startsWith("{") ? "truncated" : "otherFormat" });
+    const isBackup = BACKUP_START_PATTERN.test(text) || text.includes(`"${BACKUP_FORMAT}"`);
+    return rejectBackup({ cause: isBackup ? "truncated" : "otherFormat" });
   }
   return validateBackup(json, library);
 }
