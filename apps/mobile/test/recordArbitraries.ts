@@ -6,13 +6,14 @@ import fc from "fast-check";
 const verseId = fc.constantFrom(...library.verses.slice(0, 12).map((verse) => verse.id));
 const date = fc.oneof(fc.nat(3), fc.nat(400)).map((dayCount) => shiftDate(TODAY, -dayCount));
 const mood = fc.option(fc.constantFrom(...MOODS), { freq: 2 });
+const note = fc.string({ unit: "binary", maxLength: 140 }).filter((text) => text.trim() !== "");
 
 const day = fc.record({
   date,
   mood,
   goalSteps: fc.constantFrom(1000, 8000, 50_000),
   steps: fc.nat(16_000),
-  moodNote: fc.option(fc.string({ unit: "binary", minLength: 1, maxLength: 140 }), { freq: 2 }),
+  moodNote: fc.option(note, { freq: 2 }),
   verseIds: fc.uniqueArray(verseId, { minLength: 4, maxLength: 4 }),
 });
 const keptVerse = fc.record({ verseId, date, mood, source: fc.constantFrom(...KEEP_SOURCES) });

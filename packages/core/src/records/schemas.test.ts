@@ -41,6 +41,10 @@ describe("the day schema", () => {
     expect(schema.safeParse(createDayRecord({ moodNote: "🙏".repeat(140) })).success).toBe(true);
   });
 
+  it("reads a blank note as null", () => {
+    expect(schema.parse(createDayRecord({ moodNote: " " })).moodNote).toBeNull();
+  });
+
   it.each([
     ["an impossible date", { date: "2027-02-30" }],
     ["an impossible count", { steps: 300_001 }],

@@ -85,6 +85,7 @@ export function createRecordSchemas(library: VerseLibrary): RecordSchemas {
       moodNote: z
         .string()
         .refine((note) => getNoteLength(note) <= MAX_NOTE_LENGTH)
+        .transform((note) => (note.trim() === "" ? null : note))
         .nullable(),
       goalMet: z.boolean(),
       milestones: z
