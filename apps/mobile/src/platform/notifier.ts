@@ -1,3 +1,4 @@
+import { parseTimeOfDay } from "@lampway/core";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
@@ -24,12 +25,10 @@ function createTrigger(time: NotificationTime): Notifications.NotificationTrigge
   const channelId = CHANNELS[time.type].id;
   // A trigger that holds only a channel fires at once, on iOS too.
   if (time.type === "immediate") return { channelId };
-  const [hour, minute] = time.timeOfDay.split(":");
   return {
     type: Notifications.SchedulableTriggerInputTypes.DAILY,
     channelId,
-    hour: Number(hour),
-    minute: Number(minute),
+    ...parseTimeOfDay(time.timeOfDay),
   };
 }
 

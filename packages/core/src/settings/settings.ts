@@ -1,4 +1,5 @@
 import type { LocalDate } from "../dates/localDate";
+import type { TimeOfDay } from "../dates/timeOfDay";
 import { DEFAULT_GOAL_STEPS, type GoalSchedule } from "../days/goal";
 import type { Translation } from "../verses/verse";
 
@@ -7,9 +8,6 @@ export const MAX_SPEECH_RATE = 1.2;
 export const SILENCE_DURATIONS_SEC = [15, 30, 60] as const;
 
 export type SilenceSec = (typeof SILENCE_DURATIONS_SEC)[number];
-
-/** "HH:mm", 24-hour. */
-export type TimeOfDay = string;
 
 export interface Settings extends GoalSchedule {
   /** Null selects the device's default English voice. */
