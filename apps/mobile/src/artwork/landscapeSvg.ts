@@ -25,12 +25,17 @@ const STARS = [
   [0.04, 0.36, 1.1],
 ] as const;
 
+/** Limits the sky's bright band on a tall screen, so that a long verse keeps its contrast. */
+const MAX_BRIGHT_BAND_HEIGHT = 150;
+
 function drawGradients({ palette, horizonY, scale, idPrefix }: LandscapeOptions): string {
   const { sky, sun } = palette;
+  const skyHeight = horizonY + 14 * scale;
+  const middleStopOffset = Math.max(0.68, 1 - (MAX_BRIGHT_BAND_HEIGHT * scale) / skyHeight);
   return `<defs>
-    <linearGradient id="${idPrefix}sky" gradientUnits="userSpaceOnUse" x1="0" y1="0" x2="0" y2="${horizonY + 14 * scale}">
+    <linearGradient id="${idPrefix}sky" gradientUnits="userSpaceOnUse" x1="0" y1="0" x2="0" y2="${skyHeight}">
       <stop offset="0" stop-color="${sky[0]}"/>
-      <stop offset="0.68" stop-color="${sky[1]}"/>
+      <stop offset="${middleStopOffset}" stop-color="${sky[1]}"/>
       <stop offset="1" stop-color="${sky[2]}"/>
     </linearGradient>
     <radialGradient id="${idPrefix}glow">

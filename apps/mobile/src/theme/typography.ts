@@ -34,3 +34,13 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** For text inside a shape that cannot grow, such as a ring or a tab. */
+export const FIXED_SHAPE_MAX_FONT_SCALE = 1.2;
+
+/** Text doubles with the system setting. Figures and titles start large, so they grow less. */
+export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === "walkCount" || variant === "count") return 1;
+  if (variant === "caption") return FIXED_SHAPE_MAX_FONT_SCALE;
+  return variant === "title" || variant === "heading" ? 1.5 : 2;
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { getMaxFontScale, textStyles, useColors, type Colors, type TextVariant } from "../../theme";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof Colors;
+  align?: "center" | "right";
+}
+
+export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

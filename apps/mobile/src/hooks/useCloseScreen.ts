@@ -1,0 +1,11 @@
+import { router, useNavigation } from "expo-router";
+
+/** Returns a function that goes back, or to the first screen after a deep link. A second call does nothing. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace("/");
+  };
+}
