@@ -1,0 +1,56 @@
+import { getGoalProgress, type PauseCause } from "@lampway/core";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { formatNumber } from "../../formatting/numbers";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useNextMilestone, useToday } from "../../hooks/useToday";
+import { FIXED_SHAPE_MAX_FONT_SCALE } from "../../theme";
+import { QuarterRing } from "../artwork/QuarterRing";
+import { Text } from "../ui";
+
+const MAX_RING_SIZE = 280;
+const MIN_RING_SIZE_FOR_LARGE_COUNT = 256;
+
+const PAUSE_MESSAGES: Record<PauseCause, string> = {
+  user: "Resume whenever you’re ready.",
+  interruption: "A call or other audio interrupted the walk.",
+  headphonesRemoved: "Your headphones were disconnected.",
+  inactivity: "You’ve been resting for a while.",
+  audioFailure: "The sound couldn’t start. Resume to try again.",
+};
+
+export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): ReactNode {
+  const today = useToday((day) => day);
+  const sessionSteps = useAppStore("walks", (state) => state.activeWalk?.session.sessionSteps ?? 0);
+  const nextMilestone = useNextMilestone();
+  const size = Math.min(Math.round(useWindowDimensions().height / 3), MAX_RING_SIZE);
+  const nextVerseLabel = nextMilestone
+    ? `Next verse at ${formatNumber(nextMilestone.thresholdSteps)}`
+    : "All four verses heard";
+
+  return (
+    <>
+      <View accessible>
+        <QuarterRing isAnimated progress={getGoalProgress(today)} size={size} strokeWidth={size / 20}>
+          <Text testID="session-steps" variant={size >= MIN_RING_SIZE_FOR_LARGE_COUNT ? "walkCount" : "count"}>
+            {formatNumber(sessionSteps)}
+          </Text>
+          <Text color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>
+            steps this walk
+          </Text>
+        </QuarterRing>
+      </View>
+      <View accessible>
+        <Text variant="heading" align="center">
+          {pauseCause ? "Paused" : nextVerseLabel}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {pauseCause
+            ? PAUSE_MESSAGES[pauseCause]
+            : `${formatNumber(today.steps)} of ${formatNumber(today.goalSteps)} today`}
+        </Text>
+      </View>
+    </>
+  );
+}
