@@ -3,8 +3,8 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 
-import { SpringPressable } from "../components/ui/SpringPressable";
-import { Text } from "../components/ui/Text";
+import { SpringPressable, Text } from "../components/ui";
+import { formatTimeOfDay } from "../formatting/dates";
 import { useRuntime } from "../providers/RuntimeProvider";
 import type { TimePickerProps } from "../services/timePicker";
 import { radii, spacing, useColors } from "../theme";
@@ -37,9 +37,6 @@ function TimeDialogButton({ value, onChange }: TimePickerProps): ReactNode {
   const { logger, system } = useRuntime().services;
   const colors = useColors();
   const is24Hour = system.uses24HourClock();
-  const timeLabel = is24Hour
-    ? value
-    : createPickerDate(value).toLocaleTimeString("en-US", { hour: "numeric", minute: "2-digit", timeZone: TIME_ZONE });
 
   function openDialog(): void {
     DateTimePickerAndroid.open({
@@ -55,7 +52,7 @@ function TimeDialogButton({ value, onChange }: TimePickerProps): ReactNode {
   return (
     <SpringPressable onPress={openDialog} style={[styles.button, { backgroundColor: colors.fill }]}>
       <Text variant="count" align="center">
-        {timeLabel}
+        {formatTimeOfDay(value, is24Hour)}
       </Text>
       <Text variant="smallStrong" color="accentText">
         Change time

@@ -1,0 +1,1 @@
+export { Deck as default } from "../../src/components/deck/Deck";

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+
+import { AboutGroup, DataGroup } from "../../src/components/settings/DataGroups";
+import { PlusGroup } from "../../src/components/settings/PlusGroup";
+import { ListeningGroup, WalkingGroup } from "../../src/components/settings/PreferenceGroups";
+import { PageTitle, ScrollScreen } from "../../src/components/ui";
+
+export default function SettingsRoute(): ReactNode {
+  return (
+    <ScrollScreen isAboveTabBar>
+      <PageTitle overline="Everything stays on this phone" title="Settings" />
+      <WalkingGroup />
+      <ListeningGroup />
+      <PlusGroup />
+      <DataGroup />
+      <AboutGroup />
+    </ScrollScreen>
+  );
+}

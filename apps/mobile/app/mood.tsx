@@ -1,0 +1,1 @@
+export { MoodSheet as default } from "../src/components/mood/MoodSheet";

@@ -1,0 +1,1 @@
+export { GoalSheet as default } from "../../src/components/goal/GoalSheet";

@@ -1,0 +1,1 @@
+export { ReminderSheet as default } from "../../src/components/settings/ReminderSheet";

@@ -1,0 +1,1 @@
+export { TranslationSheet as default } from "../../src/components/settings/TranslationSheet";

@@ -1,0 +1,1 @@
+export { VoiceSheet as default } from "../../src/components/settings/VoiceSheet";

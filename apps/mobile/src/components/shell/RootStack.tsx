@@ -1,0 +1,67 @@
+import { Stack, type NativeStackNavigationOptions } from "expo-router";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { useAppStore } from "../../hooks/useAppStore";
+import { useNavigationRequests } from "../../hooks/useNavigationRequests";
+import { useUnsealFeedback } from "../../hooks/useUnsealFeedback";
+import { selectToday } from "../../stores/daySelectors";
+import { ToastLayer } from "./ToastLayer";
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
+
+const SHEET_ROUTES = [
+  "mood",
+  "share/[verseId]",
+  "settings/goal",
+  "settings/reminder",
+  "settings/voice",
+  "settings/speed",
+  "settings/translation",
+  "settings/reset",
+  "backup/export",
+];
+
+function OnboardedEffects(): null {
+  useNavigationRequests();
+  useUnsealFeedback();
+  return null;
+}
+
+export function RootStack(): ReactNode {
+  const isOnboarded = useAppStore("days", (state) => selectToday(state) !== null);
+  const slideUpOptions: NativeStackNavigationOptions = {
+    animation: useReducedMotion() ? "fade" : "slide_from_bottom",
+    gestureEnabled: false,
+  };
+
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === "(tabs)" ? children : <ToastLayer position="top">{children}</ToastLayer>
+        }
+      >
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="today" options={{ animation: "none" }} />
+          <Stack.Screen name="history" />
+          <Stack.Screen name="kept/[verseId]" />
+          {/* Modal, so that an automatic reading also covers an open sheet. */}
+          <Stack.Screen name="verse/[date]/[index]" options={{ presentation: "fullScreenModal", animation: "fade" }} />
+          <Stack.Screen name="walk" options={slideUpOptions} />
+          <Stack.Screen name="upgrade" options={slideUpOptions} />
+          {SHEET_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Screen name="backup/import" options={SHEET_OPTIONS} />
+      </Stack>
+      {isOnboarded && <OnboardedEffects />}
+    </>
+  );
+}

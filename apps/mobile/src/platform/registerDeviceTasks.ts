@@ -1,0 +1,9 @@
+import type { Runtime } from "../controllers/runtime";
+import { registerHeadlessTasks } from "./headlessTasks";
+import { registerSpeechRecovery } from "./speech/speechRecovery";
+
+/** Registers what must run on a phone even when no component is mounted. Call it from the entry file. */
+export function registerDeviceTasks(runtime: Runtime): void {
+  registerHeadlessTasks(runtime);
+  registerSpeechRecovery(runtime.services);
+}
