@@ -1,7 +1,6 @@
 import {
   EMPTY_HISTORY_SUMMARY,
   extendSummary,
-  getYearMonth,
   listRecords,
   upsertRecord,
   type DayRecord,
