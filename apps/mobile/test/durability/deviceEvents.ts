@@ -45,7 +45,7 @@ export function skipHours(simulation: Simulation): Promise<void> {
 }
 
 export function skipDays(simulation: Simulation): Promise<void> {
-  return shiftClock(simulation, 24, 20 * 24);
+  return shiftClock(simulation, 24, simulation.pickRandom([3, 40]) * 24);
 }
 
 export function setClockBack(simulation: Simulation): Promise<void> {
@@ -65,7 +65,7 @@ export function waitInForeground(simulation: Simulation): Promise<void> {
 }
 
 export function setBillingMode({ app, pickRandom }: Simulation): void {
-  app.device.setState({ billingMode: pickRandom(["succeed", "offline", "refuse"] as const) });
+  app.device.setState({ billingMode: pickRandom(["succeed", "succeed", "offline", "offline", "refuse"] as const) });
 }
 
 export function refundPurchase(simulation: Simulation): void {

@@ -7,6 +7,8 @@ import { changeGoal, createModel, DAY_MS, ensureDay, hasPlus } from "./reference
 import { advanceSimulation, applyStoreAnswer, type Simulation } from "./simulation";
 
 const GOALS = [1000, 4000, 8000, 12_000];
+/** Mostly monthly, so that Plus often expires. */
+const WEIGHTED_PLANS = ["monthly", "monthly", "monthly", "monthly", "annual", "lifetime"] as const;
 /** Larger than a plausible live reading, so the count equals the pedometer's history, which the model can compute. */
 const MIN_STEP_COUNT = 111;
 
@@ -50,7 +52,7 @@ export async function openHistory({ app }: Simulation): Promise<void> {
 
 export async function buyPlan(simulation: Simulation): Promise<void> {
   const { app, pickRandom } = simulation;
-  await app.runtime.purchases.buyProduct(pickRandom(Object.values(PRODUCT_IDS)));
+  await app.runtime.purchases.buyProduct(PRODUCT_IDS[pickRandom(WEIGHTED_PLANS)]);
   if (app.device.getState().billingMode === "succeed") applyStoreAnswer(simulation);
 }
 

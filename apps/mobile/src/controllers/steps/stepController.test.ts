@@ -66,6 +66,18 @@ describe("today's count", () => {
     expect(getToday(app)).toMatchObject({ date: "2027-01-10", steps: 0 });
   });
 
+  it("drops a reading that waits past midnight behind a slow write", async () => {
+    vi.setSystemTime("2027-01-09T23:59:57");
+    const app = await launchAfterSteps(1000);
+    delayCalls(app.storage, "setItem", 5000);
+
+    await takeSteps(app, 1000);
+    await takeSteps(app, 10);
+    await advanceTime(60_000);
+
+    expect(getToday(app)).toMatchObject({ date: "2027-01-10", steps: 0 });
+  });
+
   it("starts a new baseline on foreground", async () => {
     const app = await launchAfterSteps(1000);
     await emitCounterValues(app, [10]);
