@@ -1,3 +1,5 @@
+import { DeviceEventEmitter } from "react-native";
+
 import type { Runtime } from "../../src/controllers/runtime";
 import type { InterruptionCause } from "../../src/services/audioSession";
 import type { BillingMode, DeviceState, DeviceStore, SpeechMode } from "../standIns/deviceState";
@@ -13,6 +15,8 @@ export interface PreviewControls {
   setSpeechMode(mode: SpeechMode): void;
   /** Changes the phone as its system settings would. An app in the foreground sees the change at once. */
   setDeviceState(changes: Partial<DeviceState>): void;
+  /** Sends the soft keyboard's events. No keyboard is drawn. */
+  setKeyboardVisible(isVisible: boolean): void;
   interruptAudio(cause: InterruptionCause): void;
   approvePendingPurchase(): void;
   tapLatestNotification(): void;
@@ -47,6 +51,7 @@ export function createPreviewControls({ runtime, standIns, device, log }: Previe
     setBillingMode: (billingMode) => device.setState({ billingMode }),
     setSpeechMode: (speechMode) => device.setState({ speechMode }),
     setDeviceState,
+    setKeyboardVisible: (isVisible) => DeviceEventEmitter.emit(isVisible ? "keyboardDidShow" : "keyboardDidHide"),
     interruptAudio: audioSession.emitInterruption,
     approvePendingPurchase: billing.approvePendingPurchase,
     tapLatestNotification() {

@@ -21,8 +21,8 @@ const STARS = [
   [0.22, 0.05, 0.8],
   [0.72, 0.04, 0.8],
   [0.86, 0.09, 1.1],
-  [0.95, 0.27, 0.8],
-  [0.04, 0.36, 1.1],
+  [0.97, 0.27, 0.8],
+  [0.025, 0.36, 1.1],
 ] as const;
 
 /** Limits the sky's bright band on a tall screen, so that a long verse keeps its contrast. */

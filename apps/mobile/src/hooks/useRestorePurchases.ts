@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import type { RestoreOutcome } from "../controllers/purchaseController";
 import { useRuntime } from "../providers/RuntimeProvider";
-import { useShowToast } from "./useShowToast";
 
 const OUTCOME_MESSAGES: Record<RestoreOutcome, string> = {
   restored: "Lampway Plus is restored.",
@@ -10,14 +9,16 @@ const OUTCOME_MESSAGES: Record<RestoreOutcome, string> = {
   unreachable: "We couldn’t reach the store. Please try again.",
 };
 
-export function useRestorePurchases(): { isRestoring: boolean; restorePurchases(): Promise<void> } {
+export function useRestorePurchases(showMessage: (message: string) => void): {
+  isRestoring: boolean;
+  restorePurchases(): Promise<void>;
+} {
   const { purchases } = useRuntime();
-  const showToast = useShowToast();
   const [isRestoring, setIsRestoring] = useState(false);
 
   async function restorePurchases(): Promise<void> {
     setIsRestoring(true);
-    showToast(OUTCOME_MESSAGES[await purchases.restorePurchases()]);
+    showMessage(OUTCOME_MESSAGES[await purchases.restorePurchases()]);
     setIsRestoring(false);
   }
 

@@ -8,17 +8,17 @@ export const fontFamilies = {
   semibold: "Inter-SemiBold",
 } as const;
 
-const figures: TextStyle = { fontFamily: fontFamilies.display, fontVariant: ["tabular-nums"] };
-
 export const textStyles = {
-  walkCount: { ...figures, fontSize: 68, lineHeight: 74, letterSpacing: -2.5 },
-  count: { ...figures, fontSize: 46, lineHeight: 52, letterSpacing: -1.5 },
-  title: { fontFamily: fontFamilies.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
-  heading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
-  verseLarge: { fontFamily: fontFamilies.scripture, fontSize: 30, lineHeight: 39 },
-  verseMedium: { fontFamily: fontFamilies.scripture, fontSize: 26, lineHeight: 34 },
-  verseSmall: { fontFamily: fontFamilies.scripture, fontSize: 22, lineHeight: 30 },
-  verseInList: { fontFamily: fontFamilies.scripture, fontSize: 18, lineHeight: 25 },
+  count: {
+    fontFamily: fontFamilies.display,
+    fontVariant: ["tabular-nums"],
+    fontSize: 46,
+    lineHeight: 52,
+    letterSpacing: -1.5,
+  },
+  title: { fontFamily: fontFamilies.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.2 },
+  heading: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 26 },
+  verse: { fontFamily: fontFamilies.scripture, fontSize: 18, lineHeight: 25 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22 },
   small: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
@@ -35,12 +35,22 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** Replaces the largest sizes on a narrow phone. */
+export const narrowTextStyles: Partial<Record<TextVariant, TextStyle>> = {
+  count: { fontSize: 38, lineHeight: 44, letterSpacing: -1 },
+  title: { fontSize: 22, lineHeight: 28 },
+  heading: { fontSize: 18, lineHeight: 24 },
+};
+
+/** For a verse that is the subject of a screen or a card. */
+export const VERSE_FONT_RANGE = { minFontSize: 15, maxFontSize: 30, lineHeightRatio: 1.3 };
+
 /** For text inside a shape that cannot grow, such as a ring or a tab. */
 export const FIXED_SHAPE_MAX_FONT_SCALE = 1.2;
 
 /** Text doubles with the system setting. Figures and titles start large, so they grow less. */
 export function getMaxFontScale(variant: TextVariant): number {
-  if (variant === "walkCount" || variant === "count") return 1;
+  if (variant === "count") return 1;
   if (variant === "caption") return FIXED_SHAPE_MAX_FONT_SCALE;
   return variant === "title" || variant === "heading" ? 1.5 : 2;
 }

@@ -29,7 +29,7 @@ export const PRIVACY_DOCUMENT: Document = {
 
 export const TERMS_DOCUMENT: Document = {
   title: "Terms",
-  summary: "Lampway is for your personal use, under your app store’s standard licence.",
+  summary: "Lampway is for your personal use, under your app store’s standard license.",
   sections: [
     {
       heading: "Subscriptions",

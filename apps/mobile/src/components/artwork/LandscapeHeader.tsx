@@ -15,7 +15,7 @@ interface LandscapeHeaderProps {
 export function LandscapeHeader({ overline, title, onClose }: LandscapeHeaderProps): ReactNode {
   const { isShort } = useScreenSize();
   return (
-    <Landscape palette="sunrise" scale={isShort ? 0.4 : 0.65} skyClearance={84} groundClearance={52}>
+    <Landscape palette="sunrise" scale={isShort ? 0.4 : 0.65} skyClearance={84} groundClearance={34}>
       <View style={[styles.row, { padding: isShort ? spacing.md : spacing.gutter }]}>
         <View style={styles.title}>
           <PageTitle overline={overline} title={title} />

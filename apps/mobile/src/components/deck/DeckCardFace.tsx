@@ -26,9 +26,9 @@ export function DeckCardFace({ unsealedVerse, isTop }: { unsealedVerse: Unsealed
   return (
     <Landscape
       palette={getPaletteMood(verse, mood)}
-      scale={isShort ? 0.35 : 0.8}
+      scale={isShort ? 0.3 : 0.8}
       hasPath={hasPath}
-      groundClearance={hasPath ? 170 : 60}
+      groundClearance={hasPath ? 170 : 44}
       style={styles.face}
     >
       <Text
@@ -36,7 +36,7 @@ export function DeckCardFace({ unsealedVerse, isTop }: { unsealedVerse: Unsealed
         color="textSecondary"
         align="center"
         maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
-        style={styles.caption}
+        style={{ marginTop: isShort ? spacing.sm : spacing.gutter, marginBottom: isShort ? 0 : spacing.sm }}
       >
         {appendMood(formatRelativeDate(date, todayDate), mood)}
       </Text>
@@ -49,5 +49,4 @@ export function DeckCardFace({ unsealedVerse, isTop }: { unsealedVerse: Unsealed
 
 const styles = StyleSheet.create({
   face: { flex: 1 },
-  caption: { marginTop: spacing.gutter, marginBottom: spacing.sm },
 });

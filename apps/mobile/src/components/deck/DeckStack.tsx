@@ -44,5 +44,5 @@ export function DeckStack({ topVerse, nextVerse, lastSwipe, onSwipe }: DeckStack
 }
 
 const styles = StyleSheet.create({
-  stack: { flexGrow: 1, minHeight: 280, marginBottom: spacing.sm },
+  stack: { flexGrow: 1, minHeight: 280, marginBottom: spacing.xs },
 });

@@ -20,6 +20,7 @@ const COMMIT_DISTANCE = 100;
 /** A release counts as far as the card would coast in this time, so a short flick commits too. */
 const COAST_SECONDS = 0.12;
 const DEGREES_PER_POINT = 0.045;
+const NEXT_CARD_DEGREES = -2;
 const EXIT_DURATION_MS = 240;
 
 export type SwipeAction = "keep" | "skip";
@@ -74,9 +75,9 @@ export function SwipeCard({ position, onSwipe, children }: SwipeCardProps): Reac
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offsetX.get() },
-      { translateY: depth.get() * 10 },
-      { rotate: `${offsetX.get() * DEGREES_PER_POINT}deg` },
-      { scale: 1 - depth.get() * 0.06 },
+      { translateY: depth.get() * -8 },
+      { rotate: `${offsetX.get() * DEGREES_PER_POINT + depth.get() * NEXT_CARD_DEGREES}deg` },
+      { scale: 1 - depth.get() * 0.04 },
     ],
   }));
 

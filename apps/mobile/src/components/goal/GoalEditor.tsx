@@ -28,8 +28,8 @@ function SealPreview({ goalSteps }: { goalSteps: number }): ReactNode {
       palette="twilight"
       scale={isShort ? 0.4 : 0.8}
       sunRadius={0}
-      skyClearance={isShort ? 24 : 56}
-      groundClearance={isShort ? 0 : 8}
+      skyClearance={60}
+      groundClearance={8}
       footer={<SealRow milestones={milestones} sealSize={isShort ? 40 : 54} />}
     >
       <Text variant="label" color="textSecondary" align="center" style={styles.previewTitle}>

@@ -8,6 +8,7 @@ import { appendMood } from "../../formatting/labels";
 import { formatCount, formatDuration, formatNumber } from "../../formatting/numbers";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useLoadedMonth } from "../../hooks/useLoadedMonth";
+import { useTodayDate } from "../../hooks/useToday";
 import { getVersePath } from "../../navigation";
 import { selectDay } from "../../stores/daySelectors";
 import { getProgressPaletteName, sizes, spacing } from "../../theme";
@@ -30,6 +31,8 @@ function DayWalks({ date }: { date: LocalDate }): ReactNode {
 }
 
 function RecordedDay({ day }: { day: DayRecord }): ReactNode {
+  const isToday = day.date === useTodayDate();
+  const verses = getUnsealedVerses(day);
   return (
     <Card style={styles.card}>
       <ThumbnailHeading
@@ -39,9 +42,12 @@ function RecordedDay({ day }: { day: DayRecord }): ReactNode {
       />
       {day.moodNote !== null && <Text color="textSecondary">{day.moodNote}</Text>}
       <DayWalks date={day.date} />
-      {getUnsealedVerses(day).map((verse) => (
+      {isToday && verses.length === 0 && (
+        <Text color="textSecondary">The verses you unseal today will gather here.</Text>
+      )}
+      {verses.map((verse) => (
         <SpringPressable key={verse.index} onPress={() => router.navigate(getVersePath(verse))}>
-          <VerseQuote verseId={verse.verseId} />
+          <VerseQuote verseId={verse.verseId} numberOfLines={3} />
         </SpringPressable>
       ))}
     </Card>

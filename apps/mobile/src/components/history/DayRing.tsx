@@ -21,7 +21,7 @@ export function DayRing({ date, label, isSelected }: DayRingProps): ReactNode {
   return (
     <QuarterRing progress={day === null ? 0 : getGoalProgress(day)} size={size} strokeWidth={STROKE_WIDTH}>
       <Circle size={size - 3 * STROKE_WIDTH - 1} color={isSelected ? "text" : "surface"}>
-        <Text variant="caption" color={isSelected ? "surface" : "textSecondary"}>
+        <Text variant="caption" color={isSelected ? "surface" : "text"}>
           {label}
         </Text>
       </Circle>

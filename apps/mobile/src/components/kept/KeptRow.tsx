@@ -24,7 +24,7 @@ export const KeptRow = memo(function KeptRow({ keptVerse }: { keptVerse: KeptVer
         subtitle={appendMood(formatRelativeDate(date, todayDate), mood)}
         trailing={<Icon glyph={ChevronRightIcon} color="textSecondary" size={sizes.smallIcon} />}
       />
-      <Text variant="verseInList" numberOfLines={3}>
+      <Text variant="verse" numberOfLines={3}>
         {verse.text}
       </Text>
     </PressableCard>

@@ -32,7 +32,7 @@ export const MoodPicker = memo(function MoodPicker({ value, onChange }: MoodPick
           aria-checked={mood === value}
           isHighlighted={mood === value}
           onPress={() => selectMood(mood)}
-          style={[styles.option, { flexBasis: hasLargeText ? "100%" : "45%", padding: isShort ? spacing.sm : 11 }]}
+          style={[styles.option, { flexBasis: hasLargeText ? "100%" : "45%", padding: isShort ? 6 : 11 }]}
         >
           <MoodEmblem mood={mood} size={isShort ? 30 : 40} />
           <Text variant="bodyStrong" style={styles.label}>

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 
-import { useCloseScreen } from "../../hooks/useCloseScreen";
-import { useNextMilestone, useToday, useYesterdayMood } from "../../hooks/useToday";
 import { appendMood } from "../../formatting/labels";
+import { useCloseScreen } from "../../hooks/useCloseScreen";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
+import { useNextMilestone, useToday, useYesterdayMood } from "../../hooks/useToday";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { Button, RotateCcwIcon, Sheet } from "../ui";
 import { MoodPicker } from "./MoodPicker";
@@ -14,6 +16,8 @@ export function MoodSheet(): ReactNode {
   const saved = useToday((day) => ({ mood: day.mood, note: day.moodNote ?? "" }));
   const yesterdayMood = useYesterdayMood();
   const hasSealedVerse = useNextMilestone() !== undefined;
+  // The moods make way for the keyboard, so that the note and its button stay above it on a small phone.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [mood, setMood] = useState(saved.mood);
   const [note, setNote] = useState(saved.note);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -50,7 +54,7 @@ export function MoodSheet(): ReactNode {
       canSwipeDown={!hasUnsavedNote}
       onClose={hasUnsavedNote ? () => setIsConfirmingDiscard(true) : closeScreen}
     >
-      {saved.mood === null && yesterdayMood !== null && (
+      {!isKeyboardVisible && saved.mood === null && yesterdayMood !== null && (
         <Button
           variant="secondary"
           icon={RotateCcwIcon}
@@ -58,9 +62,13 @@ export function MoodSheet(): ReactNode {
           onPress={() => setMood(yesterdayMood)}
         />
       )}
-      <MoodPicker value={mood} onChange={setMood} />
+      {!isKeyboardVisible && <MoodPicker value={mood} onChange={setMood} />}
       <NoteField value={note} onChange={setNote} />
-      <Button label="Save" disabled={mood === null} onPress={saveCheckIn} />
+      {isKeyboardVisible && mood === null ? (
+        <Button label="Choose a mood" onPress={Keyboard.dismiss} />
+      ) : (
+        <Button label="Save" disabled={mood === null} onPress={saveCheckIn} />
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { PLAN_LABELS } from "../../formatting/labels";
 import { useRestorePurchases } from "../../hooks/useRestorePurchases";
+import { useShowToast } from "../../hooks/useShowToast";
 import { useActivePlan, useManageSubscription } from "../../hooks/useSubscription";
 import { RefreshCwIcon, SparklesIcon } from "../ui";
 import { LinkRow, ListGroup } from "./GroupedList";
@@ -10,7 +11,7 @@ import { LinkRow, ListGroup } from "./GroupedList";
 export function PlusGroup(): ReactNode {
   const plan = useActivePlan();
   const manageSubscription = useManageSubscription();
-  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const { isRestoring, restorePurchases } = useRestorePurchases(useShowToast());
   const hasSubscription = plan === "annual" || plan === "monthly";
 
   return (

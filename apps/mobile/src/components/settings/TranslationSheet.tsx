@@ -28,7 +28,7 @@ export function TranslationSheet(): ReactNode {
             onPress={() => settings.savePreferences({ translation })}
           >
             <Text variant="bodyStrong">{TRANSLATION_LABELS[translation].fullName}</Text>
-            <Text variant="verseInList">{TRANSLATION_SAMPLES[translation].text}</Text>
+            <Text variant="verse">{TRANSLATION_SAMPLES[translation].text}</Text>
           </RadioCard>
         ))}
       </RadioGroup>

@@ -2,7 +2,8 @@ import { formatReference, type Verse } from "@lampway/core";
 import type { ReactNode, Ref } from "react";
 import { PixelRatio, StyleSheet, Text, View } from "react-native";
 
-import { fontFamilies, landscapeColors, radii, type PaletteName } from "../../theme";
+import { getFittingFontSize } from "../../formatting/scriptureLayout";
+import { fontFamilies, landscapeColors, radii, VERSE_FONT_RANGE, type PaletteName } from "../../theme";
 import { LandscapeImage } from "../artwork/LandscapeImage";
 
 export const SHARE_CARD_PIXELS = { width: 1080, height: 1350 };
@@ -12,10 +13,9 @@ const PIXEL = 1 / PixelRatio.get();
 const CARD_WIDTH = SHARE_CARD_PIXELS.width * PIXEL;
 const CARD_HEIGHT = SHARE_CARD_PIXELS.height * PIXEL;
 
-/** The text's area grows with its length times the square of its size, and must stay above the horizon's glow. */
-function getFontSizePixels(characterCount: number): number {
-  return Math.min(88, Math.floor(940 / Math.sqrt(characterCount)));
-}
+/** In pixels. The box ends above the horizon's glow. */
+const VERSE_BOX = { width: 860, height: 620 };
+const FONT_RANGE = { ...VERSE_FONT_RANGE, maxFontSize: 88 };
 
 interface ShareCardProps {
   verse: Verse;
@@ -27,7 +27,7 @@ interface ShareCardProps {
 
 export function ShareCard({ verse, palette, previewWidth, ref }: ShareCardProps): ReactNode {
   const previewScale = previewWidth / CARD_WIDTH;
-  const fontSize = getFontSizePixels(verse.text.length) * PIXEL;
+  const fontSize = getFittingFontSize(verse.text, VERSE_BOX, FONT_RANGE) * PIXEL;
   const reference = formatReference(verse);
 
   return (
@@ -49,7 +49,10 @@ export function ShareCard({ verse, palette, previewWidth, ref }: ShareCardProps)
             hasPath={false}
           />
           <View style={styles.sky}>
-            <Text allowFontScaling={false} style={[styles.verse, { fontSize, lineHeight: fontSize * 1.3 }]}>
+            <Text
+              allowFontScaling={false}
+              style={[styles.verse, { fontSize, lineHeight: fontSize * FONT_RANGE.lineHeightRatio }]}
+            >
               {verse.text}
             </Text>
             <Text allowFontScaling={false} style={styles.reference}>
@@ -69,7 +72,13 @@ const styles = StyleSheet.create({
   preview: { alignSelf: "center", overflow: "hidden", borderRadius: radii.card },
   scaledContent: { position: "absolute", transformOrigin: "top left" },
   card: { width: CARD_WIDTH, height: CARD_HEIGHT, justifyContent: "space-between", padding: 64 * PIXEL },
-  sky: { height: 760 * PIXEL, justifyContent: "center", gap: 44 * PIXEL, paddingHorizontal: 32 * PIXEL },
+  sky: {
+    alignSelf: "center",
+    width: VERSE_BOX.width * PIXEL,
+    height: 780 * PIXEL,
+    justifyContent: "center",
+    gap: 44 * PIXEL,
+  },
   verse: { fontFamily: fontFamilies.scripture, color: landscapeColors.text, textAlign: "center" },
   reference: {
     fontFamily: fontFamilies.semibold,

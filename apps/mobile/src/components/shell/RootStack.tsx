@@ -5,6 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useNavigationRequests } from "../../hooks/useNavigationRequests";
 import { useUnsealFeedback } from "../../hooks/useUnsealFeedback";
+import { useWriteFailureToast } from "../../hooks/useWriteFailureToast";
 import { selectToday } from "../../stores/daySelectors";
 import { ToastLayer } from "./ToastLayer";
 
@@ -25,6 +26,7 @@ const SHEET_ROUTES = [
 function OnboardedEffects(): null {
   useNavigationRequests();
   useUnsealFeedback();
+  useWriteFailureToast();
   return null;
 }
 

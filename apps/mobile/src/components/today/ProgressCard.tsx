@@ -15,6 +15,7 @@ import { Landscape } from "../artwork/Landscape";
 import { QuarterRing } from "../artwork/QuarterRing";
 import { SealRow } from "../artwork/SealRow";
 import { Text } from "../ui";
+import { GoalSparkles } from "./GoalSparkles";
 
 function getProgressCaption(today: DayRecord, nextMilestone: Milestone | undefined): string {
   if (today.goalMet) return "Goal reached";
@@ -46,6 +47,7 @@ function StepRing(): ReactNode {
           {getProgressCaption(today, nextMilestone)}
         </Text>
       </QuarterRing>
+      {today.goalMet && <GoalSparkles />}
     </View>
   );
 }

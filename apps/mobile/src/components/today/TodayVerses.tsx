@@ -27,7 +27,7 @@ function VerseCard({ verse, isForNow }: { verse: UnsealedVerse; isForNow: boolea
       )}
       <View style={styles.row}>
         <SpringPressable onPress={() => router.navigate(getVersePath(verse))} style={styles.text}>
-          <VerseQuote verseId={verse.verseId} />
+          <VerseQuote verseId={verse.verseId} numberOfLines={isForNow ? undefined : 4} />
         </SpringPressable>
         <IconButton
           isFilled
@@ -36,6 +36,21 @@ function VerseCard({ verse, isForNow }: { verse: UnsealedVerse; isForNow: boolea
           onPress={togglePlayback}
         />
       </View>
+    </Card>
+  );
+}
+
+function SealedVerseCard({ hasMood }: { hasMood: boolean }): ReactNode {
+  return (
+    <Card style={styles.sealedCard}>
+      <Text variant="label" color="accentText">
+        Along today’s way
+      </Text>
+      <Text color="textSecondary">
+        {hasMood
+          ? "Your verses are chosen. Each is read aloud as its seal opens."
+          : "Say how you feel, and today’s verses will be chosen to suit."}
+      </Text>
     </Card>
   );
 }
@@ -50,6 +65,7 @@ export function TodayVerses(): ReactNode {
   });
   const latestVerse = getUnsealedVerses(today).at(-1);
 
+  if (!verseForNow && !latestVerse) return <SealedVerseCard hasMood={today.mood !== null} />;
   return (
     <>
       {verseForNow && <VerseCard verse={verseForNow} isForNow />}
@@ -62,6 +78,7 @@ export function TodayVerses(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  sealedCard: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useBackButton } from "../../hooks/useBackButton";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { radii, spacing, useColors } from "../../theme";
 import { IconButton } from "./IconButton";
 import { XIcon } from "./icons";
@@ -41,6 +42,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { paddingTop, paddingBottom } = useSafePadding();
+  const { isShort } = useScreenSize();
   useBackButton(onClose);
 
   return (
@@ -53,6 +55,8 @@ export function Sheet({
         android_keyboardInputMode="adjustPan"
         backgroundComponent={SheetBackground}
         enableContentPanningGesture={isDraggable}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={canSwipeDown}
         handleComponent={null}
         keyboardBlurBehavior="restore"
@@ -60,7 +64,7 @@ export function Sheet({
         topInset={paddingTop}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom }]}>
+          <View style={[styles.content, { paddingBottom, gap: isShort ? spacing.sm : spacing.md }]}>
             <View>
               <View style={styles.titleRow}>
                 <Text variant="title" role="heading" style={styles.title}>
@@ -68,7 +72,11 @@ export function Sheet({
                 </Text>
                 <IconButton icon={XIcon} label="Close" onPress={onClose} />
               </View>
-              {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+              {subtitle !== undefined && (
+                <Text variant={isShort ? "small" : "body"} color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
             </View>
             {children}
           </View>
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.artwork,
   },
   grabber: { width: 36, height: 5, marginTop: spacing.sm, borderRadius: radii.full },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },
 });

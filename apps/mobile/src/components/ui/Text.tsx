@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { getMaxFontScale, textStyles, useColors, type Colors, type TextVariant } from "../../theme";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { getMaxFontScale, narrowTextStyles, textStyles, useColors, type Colors, type TextVariant } from "../../theme";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,10 +12,16 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
   const colors = useColors();
+  const { isNarrow } = useScreenSize();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        textStyles[variant],
+        isNarrow && narrowTextStyles[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

@@ -24,7 +24,7 @@ export function PlusConfirmation({ plan }: { plan: Plan }): ReactNode {
         </>
       }
     >
-      <QuarterRing progress={1} size={112} strokeWidth={9}>
+      <QuarterRing progress={1} size={104} strokeWidth={8}>
         <Icon glyph={SparklesIcon} color="accentText" size={40} />
       </QuarterRing>
       <Text variant="title" role="heading" align="center">

@@ -14,8 +14,8 @@ function TextButton({ label, onPress }: { label: string; onPress(): void }): Rea
   );
 }
 
-export function StoreLinks(): ReactNode {
-  const { isRestoring, restorePurchases } = useRestorePurchases();
+export function StoreLinks({ onRestoreMessage }: { onRestoreMessage(message: string): void }): ReactNode {
+  const { isRestoring, restorePurchases } = useRestorePurchases(onRestoreMessage);
   return (
     <View style={styles.row}>
       <TextButton label={isRestoring ? "Checking…" : "Restore purchases"} onPress={restorePurchases} />

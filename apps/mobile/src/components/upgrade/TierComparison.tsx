@@ -7,7 +7,7 @@ import { Card, CheckIcon, Icon, MinusIcon, Text } from "../ui";
 
 const FEATURES = [
   { name: "Verses read aloud each day", free: FREE_MILESTONE_COUNT, plus: MILESTONE_INDEXES.length },
-  { name: "Guided walk over your music", free: false, plus: true },
+  { name: "Guided walk", free: false, plus: true },
   { name: "Goal, ring and streak", free: true, plus: true },
   { name: "Moods, deck and widgets", free: true, plus: true },
 ];
@@ -46,8 +46,9 @@ function HeaderCell({ text, color }: { text: string; color: keyof Colors }): Rea
 }
 
 export function TierComparison(): ReactNode {
+  const { isShort, isNarrow } = useScreenSize();
   return (
-    <Card style={styles.table}>
+    <Card style={[styles.table, { gap: isShort ? spacing.xs : spacing.sm }]}>
       <View aria-hidden style={styles.row}>
         <HeaderCell text="Free" color="textSecondary" />
         <HeaderCell text="Plus" color="accentText" />
@@ -60,7 +61,9 @@ export function TierComparison(): ReactNode {
           aria-label={`${name}. Free: ${describeValue(free)}. Plus: ${describeValue(plus)}.`}
           style={styles.row}
         >
-          <Text style={styles.name}>{name}</Text>
+          <Text variant={isNarrow ? "small" : "body"} style={styles.name}>
+            {name}
+          </Text>
           <ValueCell value={free} color="textSecondary" />
           <ValueCell value={plus} color="accentText" />
         </View>
@@ -70,8 +73,8 @@ export function TierComparison(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  table: { gap: spacing.sm, paddingVertical: spacing.gap, paddingRight: spacing.sm },
+  table: { paddingVertical: spacing.gap, paddingRight: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   name: { flex: 1 },
-  cell: { width: 46, alignItems: "center" },
+  cell: { width: 42, alignItems: "center" },
 });

@@ -2,17 +2,18 @@ import { useEffect, useState, type ReactNode } from "react";
 
 import type { PurchaseOutcome } from "../../controllers/purchaseController";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
-import { useShowToast } from "../../hooks/useShowToast";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import type { Product } from "../../services/billing";
 import { LandscapeHeader } from "../artwork/LandscapeHeader";
-import { Banner, Button, HourglassIcon, ScrollScreen, Spinner, Text, TriangleAlertIcon } from "../ui";
+import { Banner, Button, ScrollScreen, Spinner, Text, ToastBar, TriangleAlertIcon } from "../ui";
 import { describeProduct } from "./describeProduct";
 import { PlanOptions } from "./PlanOptions";
 import { StoreLinks } from "./StoreLinks";
 import { TierComparison } from "./TierComparison";
 
-const FAILURE_MESSAGES: Partial<Record<PurchaseOutcome, string>> = {
+const OUTCOME_MESSAGES: Record<PurchaseOutcome, string | null> = {
+  purchased: null,
+  pending: "Your purchase is pending. Plus unlocks once the store approves it.",
   cancelled: "Purchase cancelled. Nothing was charged.",
   refused: "The store couldn’t complete this purchase.",
   unreachable: "The store didn’t answer. Please try again.",
@@ -20,11 +21,11 @@ const FAILURE_MESSAGES: Partial<Record<PurchaseOutcome, string>> = {
 
 export function UpgradeOffer(): ReactNode {
   const { purchases } = useRuntime();
-  const showToast = useShowToast();
   /** Null while loading. */
   const [products, setProducts] = useState<Product[] | null>(null);
   const [chosenProduct, setChosenProduct] = useState<Product | null>(null);
-  const [purchaseStatus, setPurchaseStatus] = useState<PurchaseOutcome | "buying" | null>(null);
+  const [isBuying, setIsBuying] = useState(false);
+  const [message, setMessage] = useState<string | null>(null);
   const product = chosenProduct ?? products?.[0];
   const description = product && describeProduct(product);
 
@@ -34,19 +35,19 @@ export function UpgradeOffer(): ReactNode {
 
   async function buyProduct(): Promise<void> {
     if (product === undefined) return;
-    setPurchaseStatus("buying");
-    const outcome = await purchases.buyProduct(product.id);
-    setPurchaseStatus(outcome);
-    const message = FAILURE_MESSAGES[outcome];
-    if (message !== undefined) showToast(message);
+    setIsBuying(true);
+    setMessage(null);
+    setMessage(OUTCOME_MESSAGES[await purchases.buyProduct(product.id)]);
+    setIsBuying(false);
   }
 
   const footer = (
     <>
+      {message !== null && <ToastBar message={message} onDismiss={() => setMessage(null)} />}
       <Button
         label={description?.actionLabel ?? "Subscribe"}
         disabled={!product}
-        isBusy={purchaseStatus === "buying"}
+        isBusy={isBuying}
         onPress={buyProduct}
       />
       {description && (
@@ -54,20 +55,13 @@ export function UpgradeOffer(): ReactNode {
           {description.terms}
         </Text>
       )}
-      <StoreLinks />
+      <StoreLinks onRestoreMessage={setMessage} />
     </>
   );
 
   return (
     <ScrollScreen footer={footer}>
       <LandscapeHeader overline="Lampway Plus" title="Walk all the way" onClose={useCloseScreen()} />
-      {purchaseStatus === "pending" && (
-        <Banner
-          icon={HourglassIcon}
-          title="Your purchase is pending"
-          message="Plus will unlock as soon as the store approves it."
-        />
-      )}
       <TierComparison />
       {products === null && <Spinner label="Asking the store for prices…" />}
       {products?.length === 0 && (

@@ -1,3 +1,4 @@
+import type { Verse } from "@lampway/core";
 import { useEffect, useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
@@ -13,8 +14,9 @@ import Animated, {
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 import { useScreenSize } from "../../hooks/useScreenSize";
-import { landscapeColors } from "../../theme";
+import { landscapeColors, spacing } from "../../theme";
 import { Seal } from "../artwork/Seal";
+import { VerseDisplay } from "./VerseDisplay";
 
 const DURATION_MS = 950;
 const CRACK_LINE = "M33 0L29 14L36 24L28 35L35 46L30 64";
@@ -42,7 +44,7 @@ function getHalfKeyframes(direction: -1 | 1): Keyframes {
 
 const LEFT_HALF = getHalfKeyframes(-1);
 const RIGHT_HALF = getHalfKeyframes(1);
-const GLOW: Keyframes = { times: [0.2, 0.5, 1], opacity: [0, 1, 0.4], scale: [0.6, 3, 1.7] };
+const GLOW: Keyframes = { times: [0.2, 0.5, 1], opacity: [0, 1, 0.4], scale: [0.6, 2.2, 1.65] };
 const GOLD_SEAL: Keyframes = { times: [0.35, 0.65, 0.85], opacity: [0, 1, 1], scale: [0.6, 1.12, 1] };
 const VERSE: Keyframes = { times: [0.5, 0.8, 1], opacity: [0, 0.85, 1], y: [16, 3, 0] };
 
@@ -89,9 +91,10 @@ function Glow({ size }: { size: number }): ReactNode {
   );
 }
 
-/** On mount, breaks a red seal, settles a gold one in its place, and fades `children` in below it. */
-export function UnsealAnimation({ children }: { children: ReactNode }): ReactNode {
+/** On mount, breaks a red seal, settles a gold one in its place, and fades `verse` in below it. */
+export function UnsealAnimation({ verse }: { verse: Verse }): ReactNode {
   const size = useScreenSize().isShort ? 52 : 72;
+  const topMargin = size / 3;
   const time = useSharedValue(0);
 
   useEffect(() => {
@@ -100,7 +103,7 @@ export function UnsealAnimation({ children }: { children: ReactNode }): ReactNod
 
   return (
     <>
-      <View aria-hidden style={{ width: size, height: size, marginTop: size / 3 }}>
+      <View aria-hidden style={{ width: size, height: size, marginTop: topMargin }}>
         <AnimatedLayer time={time} keyframes={GLOW}>
           <Glow size={size} />
         </AnimatedLayer>
@@ -115,7 +118,7 @@ export function UnsealAnimation({ children }: { children: ReactNode }): ReactNod
         </AnimatedLayer>
       </View>
       <AnimatedLayer time={time} keyframes={VERSE} isOverlay={false}>
-        {children}
+        <VerseDisplay verse={verse} reservedHeight={size + topMargin + spacing.md} />
       </AnimatedLayer>
     </>
   );

@@ -1,23 +1,35 @@
 import { formatReference, type Verse } from "@lampway/core";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useScreenSize } from "../../hooks/useScreenSize";
-import { spacing, type TextVariant } from "../../theme";
+import { getFittingFontSize } from "../../formatting/scriptureLayout";
+import { textStyles, VERSE_FONT_RANGE } from "../../theme";
+import { SkySizeContext } from "../artwork/SkyScrollView";
 import { Text } from "../ui";
 
-function getVerseVariant(characterCount: number, isShortScreen: boolean): TextVariant {
-  if (isShortScreen) return characterCount <= 110 ? "verseSmall" : "verseInList";
-  if (characterCount <= 120) return "verseLarge";
-  return characterCount <= 190 ? "verseMedium" : "verseSmall";
+const REFERENCE_GAP = 14;
+
+interface VerseDisplayProps {
+  verse: Verse;
+  /** The part of the sky's height that other content takes. */
+  reservedHeight?: number;
+  testID?: string;
 }
 
-/** A verse as the subject of a screen or a card. */
-export function VerseDisplay({ verse, testID = "verse-text" }: { verse: Verse; testID?: string }): ReactNode {
-  const { isShort } = useScreenSize();
+/** A verse in a landscape's sky, as large as fits. A larger system font size scales it further, and the sky scrolls. */
+export function VerseDisplay({ verse, reservedHeight = 0, testID = "verse-text" }: VerseDisplayProps): ReactNode {
+  const sky = use(SkySizeContext);
+  const height = sky.height - reservedHeight - REFERENCE_GAP - textStyles.smallStrong.lineHeight;
+  const fontSize = getFittingFontSize(verse.text, { width: sky.width, height }, VERSE_FONT_RANGE);
+
   return (
     <View style={styles.container}>
-      <Text testID={testID} variant={getVerseVariant(verse.text.length, isShort)} align="center">
+      <Text
+        testID={testID}
+        variant="verse"
+        align="center"
+        style={{ fontSize, lineHeight: fontSize * VERSE_FONT_RANGE.lineHeightRatio }}
+      >
         {verse.text}
       </Text>
       <Text variant="smallStrong" color="accentText" align="center" style={styles.reference}>
@@ -28,6 +40,6 @@ export function VerseDisplay({ verse, testID = "verse-text" }: { verse: Verse; t
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: "stretch", gap: spacing.md },
+  container: { alignSelf: "stretch", gap: REFERENCE_GAP },
   reference: { letterSpacing: 0.9, textTransform: "uppercase" },
 });

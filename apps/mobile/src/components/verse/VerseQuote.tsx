@@ -7,14 +7,16 @@ import { spacing } from "../../theme";
 import { Text } from "../ui";
 
 /** A verse as an item of a list. */
-export function VerseQuote({ verseId }: { verseId: string }): ReactNode {
+export function VerseQuote({ verseId, numberOfLines }: { verseId: string; numberOfLines?: number }): ReactNode {
   const verse = useVerseLibrary().getVerse(verseId);
   return (
     <View style={styles.quote}>
       <Text variant="label" color="accentText">
         {formatReference(verse)}
       </Text>
-      <Text variant="verseInList">{verse.text}</Text>
+      <Text variant="verse" numberOfLines={numberOfLines}>
+        {verse.text}
+      </Text>
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { LandscapeScreen } from "../artwork/LandscapeScreen";
 import { NavigationBar, RoundButtonRow } from "../ui";
 import { UnsealAnimation } from "./UnsealAnimation";
 import { KeepButton, PlaybackButton, ShareButton } from "./VerseButtons";
-import { VerseDisplay } from "./VerseDisplay";
 
 interface VerseRevealProps {
   unsealedVerse: UnsealedVerse;
@@ -38,9 +37,7 @@ export function VerseReveal({ unsealedVerse, goalSteps, isSpoken }: VerseRevealP
         </RoundButtonRow>
       }
     >
-      <UnsealAnimation key={verseId}>
-        <VerseDisplay verse={verse} />
-      </UnsealAnimation>
+      <UnsealAnimation key={verseId} verse={verse} />
     </LandscapeScreen>
   );
 }

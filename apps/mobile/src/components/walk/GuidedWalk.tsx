@@ -59,7 +59,7 @@ export function GuidedWalk({ phase, onEnd }: { phase: WalkPhase; onEnd(): void }
 
   const controls = (
     <>
-      {!(verse && isShort) && <WalkSeals />}
+      {!verse && !isShort && <WalkSeals />}
       <RoundButtonRow>
         <RoundButton
           isPrimary

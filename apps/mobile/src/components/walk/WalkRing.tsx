@@ -1,16 +1,19 @@
 import { getGoalProgress, type PauseCause } from "@lampway/core";
-import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { use, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { formatNumber } from "../../formatting/numbers";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useNextMilestone, useToday } from "../../hooks/useToday";
 import { FIXED_SHAPE_MAX_FONT_SCALE } from "../../theme";
 import { QuarterRing } from "../artwork/QuarterRing";
+import { SkySizeContext } from "../artwork/SkyScrollView";
 import { Text } from "../ui";
 
+const MIN_RING_SIZE = 180;
 const MAX_RING_SIZE = 280;
-const MIN_RING_SIZE_FOR_LARGE_COUNT = 256;
+const CAPTION_HEIGHT = 88;
+const MAX_FOUR_DIGIT_COUNT = 9_999;
 
 const PAUSE_MESSAGES: Record<PauseCause, string> = {
   user: "Resume whenever you’re ready.",
@@ -24,7 +27,8 @@ export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): Rea
   const today = useToday((day) => day);
   const sessionSteps = useAppStore("walks", (state) => state.activeWalk?.session.sessionSteps ?? 0);
   const nextMilestone = useNextMilestone();
-  const size = Math.min(Math.round(useWindowDimensions().height / 3), MAX_RING_SIZE);
+  const size = Math.min(Math.max(use(SkySizeContext).height - CAPTION_HEIGHT, MIN_RING_SIZE), MAX_RING_SIZE);
+  const countFontSize = size * (sessionSteps > MAX_FOUR_DIGIT_COUNT ? 0.2 : 0.243);
   const nextVerseLabel = nextMilestone
     ? `Next verse at ${formatNumber(nextMilestone.thresholdSteps)}`
     : "All four verses heard";
@@ -33,7 +37,11 @@ export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): Rea
     <>
       <View accessible>
         <QuarterRing isAnimated progress={getGoalProgress(today)} size={size} strokeWidth={size / 20}>
-          <Text testID="session-steps" variant={size >= MIN_RING_SIZE_FOR_LARGE_COUNT ? "walkCount" : "count"}>
+          <Text
+            testID="session-steps"
+            variant="count"
+            style={{ fontSize: countFontSize, lineHeight: countFontSize * 1.1 }}
+          >
             {formatNumber(sessionSteps)}
           </Text>
           <Text color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { formatTimer } from "../../formatting/numbers";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useWalkSeconds } from "../../hooks/useWalkSeconds";
+import { spacing } from "../../theme";
 import { AudioLinesIcon, Icon, Text } from "../ui";
 import { VerseDisplay } from "../verse/VerseDisplay";
 import { BreathingCircle } from "./BreathingCircle";
@@ -21,15 +22,16 @@ function SilenceCountdown(): ReactNode {
 
 export function WalkVerse({ verse, isSilent }: { verse: Verse; isSilent: boolean }): ReactNode {
   const { isShort } = useScreenSize();
+  const circleSize = isShort ? 100 : 132;
   return (
     <>
-      <BreathingCircle size={isShort ? 100 : 132}>
+      <BreathingCircle size={circleSize}>
         {isSilent ? <SilenceCountdown /> : <Icon glyph={AudioLinesIcon} size={isShort ? 24 : 32} />}
         <Text variant="label" maxFontSizeMultiplier={1}>
           {isSilent ? "Be still" : "Listen"}
         </Text>
       </BreathingCircle>
-      <VerseDisplay verse={verse} />
+      <VerseDisplay verse={verse} reservedHeight={circleSize + spacing.md} />
     </>
   );
 }
