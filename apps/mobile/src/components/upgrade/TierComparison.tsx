@@ -2,6 +2,7 @@ import { FREE_MILESTONE_COUNT, MILESTONE_INDEXES } from "@lampway/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { FIXED_SHAPE_MAX_FONT_SCALE, spacing, type Colors } from "../../theme";
 import { Card, CheckIcon, Icon, MinusIcon, Text } from "../ui";
 
