@@ -30,6 +30,7 @@ export const expectedAndroidConfig = {
     cloudBackupExclusions: BACKUP_DOMAINS,
     deviceTransferExclusions: BACKUP_DOMAINS,
   },
+  isActivityRetainedOnBack: true,
   firebaseAutoInit: "false",
   storageSizeMegabytes: "64",
   widgets: [
@@ -46,8 +47,11 @@ export const expectedIosConfig = {
   appTarget: {
     entitlements: ENTITLEMENTS,
     privacy: {
-      // expo-dev-client adds the local network key, and a build phase that removes it from release builds.
-      usageDescriptionKeys: ["NSLocalNetworkUsageDescription", "NSMotionUsageDescription"],
+      usageDescriptionKeys: [
+        "NSLocalNetworkUsageDescription", // expo-dev-client adds it, and removes it from release builds.
+        "NSMotionUsageDescription",
+        "NSPhotoLibraryAddUsageDescription", // Without it, Save Image in the share sheet terminates the app.
+      ],
       isTracking: false,
       collectedDataTypes: [],
       reasonsByApi: {
@@ -57,6 +61,8 @@ export const expectedIosConfig = {
         NSPrivacyAccessedAPICategoryUserDefaults: ["CA92.1", "1C8F.1"],
       },
     },
+    // An app built with the iOS 27 SDK terminates at launch unless it adopts the scene lifecycle.
+    hasSceneManifest: true,
     backgroundModes: ["audio", "processing"],
     backgroundTaskIds: ["com.expo.modules.backgroundtask.processing"],
     isStorageExcludedFromBackup: true,

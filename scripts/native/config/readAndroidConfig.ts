@@ -6,6 +6,8 @@ import { findAndroidLibraries, findLinkedLocalModules } from "./autolinking";
 import type { expectedAndroidConfig } from "./expectedConfig";
 import { getMavenPermissions } from "./mavenPermissions";
 
+const MAIN_ACTIVITY_PATH = "src/main/java/app/lampway/mobile/MainActivity.kt";
+
 type DataExtractionRules = Record<"cloud-backup" | "device-transfer", { exclude: { domain: string }[] }>;
 
 interface WidgetProvider {
@@ -68,6 +70,7 @@ export function readAndroidConfig(projectDirectory: string): Record<keyof typeof
   const components = getApplicationElements(manifests, ["activity", "provider", "receiver", "service"]);
   const metaData = getApplicationElements(manifests, ["meta-data"]);
   const gradleProperties = readFileSync(path.join(projectDirectory, "android/gradle.properties"), "utf8");
+  const mainActivity = readFileSync(path.join(appDirectory, MAIN_ACTIVITY_PATH), "utf8");
 
   return {
     permissions: mergePermissions(manifests),
@@ -76,6 +79,7 @@ export function readAndroidConfig(projectDirectory: string): Record<keyof typeof
     ),
     exportedComponents: components.filter(({ exported }) => exported === "true").map(({ name }) => name),
     backupPolicy: readBackupPolicy(appDirectory),
+    isActivityRetainedOnBack: mainActivity.includes("if (moveTaskToBack(false)) return"),
     firebaseAutoInit: metaData.find(({ name }) => name === "firebase_messaging_auto_init_enabled")?.value,
     storageSizeMegabytes: /^AsyncStorage_db_size_in_MB=(.*)$/m.exec(gradleProperties)?.[1],
     widgets: readWidgets(appDirectory),

@@ -39,6 +39,7 @@ function readAppTarget(projectDirectory: string): object {
   return {
     entitlements: readPlist(targetDirectory, "Lampway.entitlements"),
     privacy: readPrivacyDeclarations(targetDirectory),
+    hasSceneManifest: "UIApplicationSceneManifest" in info,
     backgroundModes: info.UIBackgroundModes,
     backgroundTaskIds: info.BGTaskSchedulerPermittedIdentifiers,
     isStorageExcludedFromBackup: info.RCTAsyncStorageExcludeFromBackup,

@@ -15,7 +15,7 @@ import type { Unsubscribe } from "./subscription";
 import type { TimePickerProps } from "./timePicker";
 
 export interface AppLifecycle {
-  /** True while the app is visible, also behind a system prompt. False in a headless run. */
+  /** False in a headless run. Behind a system prompt or purchase sheet, it is true on iOS and false on Android. */
   isInForeground(): boolean;
   /** Fires only when the value of `isInForeground` changes. */
   addChangeListener(listener: (isInForeground: boolean) => void): Unsubscribe;
