@@ -1,3 +1,6 @@
+// A zone behind UTC exposes date code that assumes UTC. Workers inherit it.
+process.env.TZ = "America/New_York";
+
 const ES_MODULE_PACKAGES = [
   "react-native",
   "@react-native",
