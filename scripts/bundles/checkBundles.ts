@@ -10,10 +10,10 @@ const PLATFORMS = ["ios", "android"];
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "lampway-bundles-"));
 try {
-  // A separate export, because --source-maps would change the bytecode of `npm run build`. It reuses that build's
-  // transform cache, which --no-bytecode would not.
+  // A separate export, because --source-maps would change the bytecode of `npm run build`, and the source map of
+  // bytecode omits JSON modules.
   const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  exportBundles("production", outputDirectory, [...platformFlags, "--source-maps"]);
+  exportBundles("production", outputDirectory, [...platformFlags, "--no-bytecode", "--no-minify", "--source-maps"]);
 
   for (const platform of PLATFORMS) {
     const sourceMapPath = getBundlePath(outputDirectory, platform, ".map");
