@@ -138,6 +138,14 @@ describe("end", () => {
     });
   });
 
+  it("happens to a walk left paused overnight", () => {
+    expect(runWalk(0, { 60: PAUSE, 10_800: createDayUpdate(0, "2027-01-10") }).phase.state).toBe("ended");
+  });
+
+  it("does not happen to a walk paused shortly before midnight", () => {
+    expect(runWalk(0, { 60: PAUSE, 600: createDayUpdate(0, "2027-01-10") }).phase.state).toBe("paused");
+  });
+
   it("is final", () => {
     const walk = runWalk(0, { 3: END });
 

@@ -4,6 +4,8 @@ import { getUnsealedVerses, isSameMilestone, type UnsealedVerse } from "../days/
 import { closeWalkSession, type WalkSession } from "./walkSession";
 
 const INACTIVITY_TIMEOUT_MS = 30 * 60 * 1000;
+/** A paused walk suppresses automatic readings, so one left from another date ends after this long without a step. */
+const ABANDONMENT_TIMEOUT_MS = 3 * 60 * 60 * 1000;
 
 export type PauseCause = "user" | "interruption" | "headphonesRemoved" | "inactivity" | "audioFailure";
 
@@ -66,14 +68,19 @@ function pauseWalk(walk: Walk, cause: PauseCause): Walk {
   return { ...walk, phase: { state: "paused", cause, suspendedPhase: walk.phase } };
 }
 
+function endWalk(walk: Walk): Walk {
+  return { ...walk, session: closeWalkSession(walk.session), phase: { state: "ended" } };
+}
+
 function applyDayUpdate(walk: Walk, day: DayRecord, nowMs: number): Walk {
   const stepDelta = day.date === walk.day.date ? day.steps - walk.day.steps : 0;
   if (stepDelta > 0 && isRunningPhase(walk.phase)) {
     const session = { ...walk.session, sessionSteps: walk.session.sessionSteps + stepDelta };
     return { ...walk, day, session, lastStepAtMs: nowMs };
   }
-  const isInactive = nowMs - walk.lastStepAtMs >= INACTIVITY_TIMEOUT_MS;
-  return isInactive ? pauseWalk({ ...walk, day }, "inactivity") : { ...walk, day };
+  const inactiveMs = nowMs - walk.lastStepAtMs;
+  if (day.date !== walk.session.date && inactiveMs >= ABANDONMENT_TIMEOUT_MS) return endWalk(walk);
+  return inactiveMs >= INACTIVITY_TIMEOUT_MS ? pauseWalk({ ...walk, day }, "inactivity") : { ...walk, day };
 }
 
 function applyEvent(walk: Walk, event: WalkEvent, nowMs: number): Walk {
@@ -93,7 +100,7 @@ function applyEvent(walk: Walk, event: WalkEvent, nowMs: number): Walk {
     case "resume":
       return phase.state === "paused" ? { ...walk, phase: phase.suspendedPhase, lastStepAtMs: nowMs } : walk;
     case "end":
-      return { ...walk, session: closeWalkSession(session), phase: { state: "ended" } };
+      return endWalk(walk);
   }
 }
 
