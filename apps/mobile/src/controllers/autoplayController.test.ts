@@ -1,5 +1,5 @@
 import { createDayRecord } from "@lampway/core/test";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { advanceTime, flushPromises, installFakeTime } from "../../test/fakeTime";
 import { moveToBackground, reopenApp, takeSteps } from "../../test/runtimeActions";
@@ -139,6 +139,17 @@ describe("a notification tap", () => {
     await advanceTime(60_000);
 
     expect(listSpokenIndexes(app)).toEqual([1, 2]);
+  });
+
+  it("plays as a tap, which ignores the iPhone's silent switch", async () => {
+    const app = await unsealInBackground(2000);
+    const duckOtherAudio = vi.spyOn(app.audioSession, "duckOtherAudio");
+
+    await reopenApp(app);
+    app.notifier.tapNotification(app.notifier.scheduleCalls[0].id);
+    await advanceTime(60_000);
+
+    expect(duckOtherAudio).toHaveBeenLastCalledWith("tap");
   });
 
   it("opens a verse of a month that is not loaded", async () => {

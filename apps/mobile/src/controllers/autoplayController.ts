@@ -68,6 +68,7 @@ export function createAutoplayController(
     const todayRecord = selectToday(stores.days.getState());
     if (todayRecord !== null) readPendingVerses(todayRecord);
     playback.prioritizeVerse(verse);
+    stores.navigation.setState({ request: { screen: "verse", milestone: verse } });
   }
 
   today.addCommitListener(deliverPendingVerses);

@@ -60,7 +60,8 @@ export function createBackupController(
   }
 
   async function pickBackup(): Promise<BackupParseResult | null> {
-    const file = await services.fileTransfer.pickFile();
+    stores.status.setState({ isPickingFile: true });
+    const file = await services.fileTransfer.pickFile().finally(() => stores.status.setState({ isPickingFile: false }));
     if (file === null) return null;
     if (isBackupTooLarge(file.sizeBytes)) return { status: "rejected", rejection: { cause: "tooLarge" } };
     return parseBackup(await file.readBytes(), getCurrentLibrary(stores));

@@ -23,6 +23,7 @@ interface StatusState {
   hasWriteFailed: boolean;
   hasDamageNotice: boolean;
   isInForeground: boolean;
+  isPickingFile: boolean;
   /** Null until the device has answered. */
   stepSourceStatus: StepSourceStatus | null;
   notificationPermission: NotificationPermission;
@@ -40,11 +41,14 @@ interface WalkState {
   walksByMonth: MonthlyRecords<WalkSession>;
 }
 
+/** An unsealed verse or a kept one. */
+export type PlayableVerse = Pick<UnsealedVerse, "verseId" | "date">;
+
 interface PlaybackState {
   /** The verse being read, from its chime to its last word. */
-  activeVerse: UnsealedVerse | null;
+  activeVerse: PlayableVerse | null;
   /** The verse of the latest reading, when that reading could not be heard. */
-  unheard: { verse: UnsealedVerse; cause: "muted" | "failed" } | null;
+  unheard: { verse: PlayableVerse; cause: "muted" | "failed" } | null;
 }
 
 export type NavigationRequest = { screen: "today" } | { screen: "verse"; milestone: MilestoneKey };
@@ -74,6 +78,7 @@ export function createStores(): Stores {
       hasWriteFailed: false,
       hasDamageNotice: false,
       isInForeground: false,
+      isPickingFile: false,
       stepSourceStatus: null,
       notificationPermission: "undetermined",
     })),

@@ -3,7 +3,7 @@ import { createKeptVerse, createWalkSession, library } from "@lampway/core/test"
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "../renderApp";
-import { pressButton, pressButtons, pressTab } from "../screenActions";
+import { flushUpdates, pressButton, pressButtons, pressTab } from "../screenActions";
 import { createMetDay, createTodayOptions } from "../screenFixtures";
 import { getButton, getHeading, getMetricValues, listMountedVerseIds, queryButton } from "../screenQueries";
 
@@ -157,5 +157,22 @@ describe("import in Onboarding", () => {
 
     expect(screen.getByText("of 6,000 steps")).toBeVisible();
     expect(getButton("Streak, 30 days")).toBeVisible();
+  });
+});
+
+describe("an unseal while the file picker is open", () => {
+  it("shows its verse only after the picker closes", async () => {
+    const app = await openSettings();
+    let closePicker;
+    app.fileTransfer.pickFile = () => new Promise((resolve) => (closePicker = () => resolve(null)));
+    await pressButtons("Import a backup", "Choose a file");
+    app.stepSource.addSteps(2000);
+    await flushUpdates();
+    expect(screen.queryByTestId("verse-text")).toBeNull();
+
+    closePicker();
+    await flushUpdates();
+
+    expect(screen.getByTestId("verse-text")).toBeOnTheScreen();
   });
 });

@@ -88,6 +88,8 @@ export function clearAutoplayPending(day: DayRecord): DayRecord {
   return updateMilestones(day, (record) => record.autoplayPending, { autoplayPending: false });
 }
 
-export function markSpoken(day: DayRecord, index: MilestoneIndex): DayRecord {
-  return updateMilestones(day, (record) => record.index === index && !record.spoken, { spoken: true });
+export function markSpoken(day: DayRecord, verseId: string): DayRecord {
+  const isUnspoken = (record: MilestoneRecord): boolean =>
+    record.verseId === verseId && record.unsealedAt !== null && !record.spoken;
+  return updateMilestones(day, isUnspoken, { spoken: true });
 }

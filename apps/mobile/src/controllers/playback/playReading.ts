@@ -57,8 +57,9 @@ export async function playReading(
 ): Promise<ReadingOutcome> {
   try {
     const validVoiceId = validateVoiceId(services, request.voiceId);
-    if (await isMuted(services)) return "muted";
     await audio.duckOtherAudio(trigger);
+    // iOS can report a stale volume until the audio session is active.
+    if (await isMuted(services)) return "muted";
     if (trigger !== "tap" && !signal.aborted) await playChime(services, signal);
     return await speakText(services, { ...request, voiceId: await validVoiceId }, signal);
   } catch (error) {

@@ -1,10 +1,10 @@
-import { formatSpeech, isSameMilestone, markSpoken, type UnsealedVerse } from "@lampway/core";
+import { formatSpeech, markSpoken, type UnsealedVerse } from "@lampway/core";
 
-import type { PlaybackTrigger } from "../../services/audioSession";
 import type { Voice } from "../../services/speechEngine";
 import { selectDay } from "../../stores/daySelectors";
 import { putDay } from "../../stores/dayStore";
 import { getCurrentLibrary } from "../../stores/storeQueries";
+import type { PlayableVerse } from "../../stores/stores";
 import { createSerialQueue } from "../async/serialQueue";
 import { rejectOnTimeout } from "../async/timeout";
 import type { ControllerContext } from "../context";
@@ -15,20 +15,19 @@ import { playReading, type ReadingOutcome } from "./playReading";
 const SAMPLE_TEXT = "This is how your verses will sound as you walk.";
 const VOICE_LIST_TIMEOUT_MS = 5_000;
 
-interface QueueEntry {
-  /** Null for the voice sample. */
-  verse: UnsealedVerse | null;
-  trigger: PlaybackTrigger;
-  abortController: AbortController;
-}
+/** `verse` is null for the voice sample. */
+type ReadingRequest =
+  { trigger: "tap"; verse: PlayableVerse | null } | { trigger: "automatic" | "walk"; verse: UnsealedVerse };
+
+type QueueEntry = ReadingRequest & { abortController: AbortController };
 
 /** The one playback queue. A reading starts only after the previous one is silent. */
 export interface PlaybackController {
-  enqueueVerse(verse: UnsealedVerse, trigger: PlaybackTrigger): Promise<ReadingOutcome>;
-  /** Reads `verse` automatically before the other automatic readings, unless it is already being read. */
+  enqueueVerse(verse: UnsealedVerse, trigger: "automatic" | "walk"): Promise<ReadingOutcome>;
+  /** Reads `verse` as a tap does, then the other automatic readings that were playing or queued. */
   prioritizeVerse(verse: UnsealedVerse): void;
   /** Replaces whatever is playing or queued. */
-  playVerse(verse: UnsealedVerse): Promise<ReadingOutcome>;
+  playVerse(verse: PlayableVerse): Promise<ReadingOutcome>;
   playSample(): Promise<ReadingOutcome>;
   stopPlayback(): void;
   dismissUnheard(): void;
@@ -43,9 +42,9 @@ export function createPlaybackController(
   const enqueueTask = createSerialQueue();
   const entries = new Set<QueueEntry>();
 
-  function recordSpoken({ date, index }: UnsealedVerse): void {
+  function recordSpoken({ date, verseId }: PlayableVerse): void {
     const day = selectDay(stores.days.getState(), date);
-    const updatedDay = day && markSpoken(day, index);
+    const updatedDay = day && markSpoken(day, verseId);
     if (updatedDay === null || updatedDay === day) return;
     putDay(stores.days, updatedDay);
     void persistence.saveNow();
@@ -55,7 +54,7 @@ export function createPlaybackController(
     return [...entries].filter((entry) => entry.trigger === "automatic" && !entry.abortController.signal.aborted);
   }
 
-  function recordOutcome(verse: UnsealedVerse, outcome: ReadingOutcome): void {
+  function recordOutcome(verse: PlayableVerse, outcome: ReadingOutcome): void {
     if (outcome === "completed") recordSpoken(verse);
     if (outcome === "muted" || outcome === "failed") {
       stores.playback.setState({ unheard: { verse, cause: outcome } });
@@ -67,7 +66,7 @@ export function createPlaybackController(
   async function playEntry({ verse, trigger, abortController: { signal } }: QueueEntry): Promise<ReadingOutcome> {
     if (signal.aborted) return "stopped";
     stores.playback.setState({ activeVerse: verse, unheard: null });
-    if (verse !== null && trigger === "automatic") {
+    if (trigger === "automatic") {
       stores.navigation.setState({ request: { screen: "verse", milestone: verse } });
     }
 
@@ -86,8 +85,8 @@ export function createPlaybackController(
     audio.releaseAudio("playback");
   }
 
-  function enqueueEntry(verse: UnsealedVerse | null, trigger: PlaybackTrigger): Promise<ReadingOutcome> {
-    const entry = { verse, trigger, abortController: new AbortController() };
+  function enqueueEntry(request: ReadingRequest): Promise<ReadingOutcome> {
+    const entry = { ...request, abortController: new AbortController() };
     entries.add(entry);
     audio.retainAudio("playback");
     return enqueueTask(() => playEntry(entry).finally(() => removeEntry(entry)));
@@ -98,18 +97,15 @@ export function createPlaybackController(
     stores.playback.setState({ activeVerse: null });
   }
 
-  function replaceQueue(verse: UnsealedVerse | null): Promise<ReadingOutcome> {
+  function replaceQueue(verse: PlayableVerse | null): Promise<ReadingOutcome> {
     stopPlayback();
-    return enqueueEntry(verse, "tap");
+    return enqueueEntry({ trigger: "tap", verse });
   }
 
   function prioritizeVerse(verse: UnsealedVerse): void {
-    const isThisVerse = (other: UnsealedVerse | null): boolean => other !== null && isSameMilestone(other, verse);
-    if (isThisVerse(stores.playback.getState().activeVerse)) return;
-    const otherEntries = listAutomaticEntries().filter((entry) => !isThisVerse(entry.verse));
-    stopPlayback();
-    void enqueueEntry(verse, "automatic");
-    otherEntries.forEach((entry) => void enqueueEntry(entry.verse, "automatic"));
+    const otherEntries = listAutomaticEntries().filter((entry) => entry.verse?.verseId !== verse.verseId);
+    void replaceQueue(verse);
+    otherEntries.forEach((entry) => void enqueueEntry(entry));
   }
 
   async function listVoices(): Promise<Voice[]> {
@@ -122,7 +118,7 @@ export function createPlaybackController(
   }
 
   return {
-    enqueueVerse: enqueueEntry,
+    enqueueVerse: (verse, trigger) => enqueueEntry({ trigger, verse }),
     prioritizeVerse,
     playVerse: replaceQueue,
     playSample: () => replaceQueue(null),
