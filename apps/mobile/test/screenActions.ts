@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { DeviceEventEmitter } from "react-native";
 
+import { TAB_ROLE } from "../src/components/shell/TabBar";
 import { getButton, getRadio } from "./screenQueries";
 import type { TestProcess } from "./testRuntime";
 
@@ -47,7 +48,7 @@ export function pressRadio(name: string | RegExp) {
 }
 
 export function pressTab(name: string) {
-  return pressElement(screen.getByRole("tab", { name }));
+  return pressElement(screen.getByRole(TAB_ROLE, { name }));
 }
 
 export function pressAndroidBack() {

@@ -13,6 +13,10 @@ import { getMilestoneTier, selectIsWalkRunning } from "../stores/storeQueries";
 import { getProgressPaletteName, type PaletteName } from "../theme";
 import { useAppStore } from "./useAppStore";
 
+export function useIsOnboarded(): boolean {
+  return useAppStore("days", (state) => selectToday(state) !== null);
+}
+
 /** For the screens after Onboarding, which are mounted only while today's record exists. */
 export function useToday<Selected>(selector: (today: DayRecord) => Selected): Selected {
   return useAppStore("days", (state) => {

@@ -86,7 +86,7 @@ it("says so when a kept card cannot be stored", async () => {
 it("marks a card that is already kept", async () => {
   await openDeck({ keptVerses: [createKeptVerse()] });
 
-  expect(getButton("Kept")).toBeVisible();
+  expect(getButton("Already kept")).toBeVisible();
 });
 
 it("reads the top card on Listen", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { TAB_ROLE } from "../../src/components/shell/TabBar";
 import { renderApp } from "../renderApp";
 import { listSpokenIndexes } from "../runtimeQueries";
 import { advanceTime, openLink, pressButton, pressTab } from "../screenActions";
@@ -75,7 +76,7 @@ describe("a link while the app is running", () => {
 
     await openLink("/today");
 
-    expect(screen.getByRole("tab", { name: "Today" })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: "Today" })).toBeSelected();
     expect(router.canDismiss()).toBe(false);
   });
 

@@ -137,7 +137,7 @@ describe("a seal opened by a tap", () => {
   it("adds its verse to Kept Verses once, however often Keep is pressed", async () => {
     await openFirstSeal();
 
-    await pressButtons("Keep", "Kept", "Close");
+    await pressButtons("Keep", "Already kept", "Close");
 
     await pressTab("Kept");
     expect(screen.getAllByRole("button", { name: "Psalm 94:19" })).toHaveLength(1);

@@ -17,6 +17,7 @@ export function SpeedSheet(): ReactNode {
   return (
     <Sheet title="Reading speed" subtitle="Tap a speed to choose it and hear a sample." onClose={closeScreen}>
       <SegmentedControl
+        isStretched
         label="Reading speed"
         options={SPEECH_RATES}
         value={savedRate}

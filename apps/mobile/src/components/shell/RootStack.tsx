@@ -2,11 +2,10 @@ import { Stack, type NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { useAppStore } from "../../hooks/useAppStore";
 import { useNavigationRequests } from "../../hooks/useNavigationRequests";
+import { useIsOnboarded } from "../../hooks/useToday";
 import { useUnsealFeedback } from "../../hooks/useUnsealFeedback";
 import { useWriteFailureToast } from "../../hooks/useWriteFailureToast";
-import { selectToday } from "../../stores/daySelectors";
 import { ToastLayer } from "./ToastLayer";
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
@@ -31,7 +30,7 @@ function OnboardedEffects(): null {
 }
 
 export function RootStack(): ReactNode {
-  const isOnboarded = useAppStore("days", (state) => selectToday(state) !== null);
+  const isOnboarded = useIsOnboarded();
   const slideUpOptions: NativeStackNavigationOptions = {
     animation: useReducedMotion() ? "fade" : "slide_from_bottom",
     gestureEnabled: false,

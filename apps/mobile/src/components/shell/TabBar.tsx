@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { radii, spacing, useColors } from "../../theme";
 import {
@@ -12,6 +12,9 @@ import {
   SpringPressable,
   Text,
 } from "../ui";
+
+/** iOS has no trait for the "tab" role, so VoiceOver would not say that a tab can be pressed. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TABS = [
   { routeName: "index", label: "Today", icon: FootprintsIcon },
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <SpringPressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}

@@ -37,7 +37,7 @@ function StepRing(): ReactNode {
         size={isShort ? 196 : 216}
         strokeWidth={isShort ? 12 : 14}
       >
-        <Text testID="step-count" variant="count" numberOfLines={1} adjustsFontSizeToFit>
+        <Text testID="step-count" variant="count">
           {formatNumber(today.steps)}
         </Text>
         <Text variant="small" color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}>

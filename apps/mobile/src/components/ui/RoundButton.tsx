@@ -14,12 +14,13 @@ interface RoundButtonProps {
   label: string;
   onPress(): void;
   isPrimary?: boolean;
+  "aria-label"?: string;
 }
 
-export function RoundButton({ icon, label, onPress, isPrimary = false }: RoundButtonProps): ReactNode {
+export function RoundButton({ icon, label, onPress, isPrimary = false, ...props }: RoundButtonProps): ReactNode {
   const { isShort } = useScreenSize();
   return (
-    <SpringPressable onPress={() => onPress()} style={styles.button}>
+    <SpringPressable {...props} onPress={() => onPress()} style={styles.button}>
       <Circle size={isShort ? sizes.button : sizes.roundButton} color={isPrimary ? "accent" : "fill"}>
         <Icon glyph={icon} color={isPrimary ? "onAccent" : "text"} size={22} />
       </Circle>

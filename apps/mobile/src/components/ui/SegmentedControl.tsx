@@ -13,10 +13,11 @@ interface SegmentedControlProps<T> {
   value: T;
   formatOption(option: T): string;
   onChange(value: T): void;
+  isStretched?: boolean;
 }
 
 export function SegmentedControl<T extends number>(props: SegmentedControlProps<T>): ReactNode {
-  const { label, options, value, formatOption, onChange } = props;
+  const { label, options, value, formatOption, onChange, isStretched = false } = props;
   const colors = useColors();
   const checkedStyle = { backgroundColor: colors.accentTint, borderColor: colors.accent };
 
@@ -28,7 +29,7 @@ export function SegmentedControl<T extends number>(props: SegmentedControlProps<
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.segment}
+          style={[styles.segment, isStretched && styles.stretchedSegment]}
         >
           <View style={[styles.thumb, option === value && checkedStyle]}>
             <Text
@@ -47,7 +48,8 @@ export function SegmentedControl<T extends number>(props: SegmentedControlProps<
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: radii.control },
-  segment: { flexGrow: 1, minWidth: sizes.touchTarget, height: sizes.touchTarget, padding: THUMB_INSET },
+  segment: { width: sizes.touchTarget, height: sizes.touchTarget, padding: THUMB_INSET },
+  stretchedSegment: { flexGrow: 1 },
   thumb: {
     flex: 1,
     alignItems: "center",

@@ -34,6 +34,7 @@ export function KeepButton({ verseId, onPress }: { verseId: string; onPress(): v
     <RoundButton
       icon={isKept ? BookmarkCheckIcon : BookmarkIcon}
       label={isKept ? "Kept" : "Keep"}
+      aria-label={isKept ? "Already kept" : "Keep"}
       isPrimary={!isKept}
       onPress={onPress}
     />
