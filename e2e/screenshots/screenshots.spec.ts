@@ -3,7 +3,6 @@ import { test } from "../support/previewApp";
 
 /** The status bar and home indicator of an iPhone of each width. */
 const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 320: { top: 20, bottom: 0 } };
-const ANIMATION_SETTLE_MS = 1_100;
 
 for (const [name, enterState] of Object.entries(SCREEN_STATES)) {
   test(name, async ({ app, page, viewport }, testInfo) => {
@@ -12,7 +11,7 @@ for (const [name, enterState] of Object.entries(SCREEN_STATES)) {
 
     await enterState(app);
 
-    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await app.waitForAnimations();
     await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
   });
 }

@@ -37,7 +37,7 @@ export const LIBRARY_STATES: ScreenStates = {
   "history-full-month": openPreviousMonth,
   "history-day-detail": async (app) => {
     await openPreviousMonth(app);
-    await app.pressButton(/December 30/);
+    await app.pressButton(/December 24/);
     await app.page.getByRole("button").last().scrollIntoViewIfNeeded();
   },
 };

@@ -65,7 +65,7 @@ export const TODAY_STATES: ScreenStates = {
     // A browser has no soft keyboard, so the window shrinks to the part that one leaves visible.
     const { width, height } = app.page.viewportSize();
     await app.page.setViewportSize({ width, height: Math.round(height * 0.6) });
-    await app.page.getByRole("button", { name: "Save" }).scrollIntoViewIfNeeded();
+    await app.callControl("setKeyboardVisible", true);
   },
   "mood-note-at-limit": (app) => typeNote(app, "It has been a long week, and I need some air. ".repeat(4)),
   "mood-confirm-discard": async (app) => {

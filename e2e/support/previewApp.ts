@@ -4,6 +4,7 @@ import type { PreviewControls } from "../../apps/mobile/dev/preview/previewContr
 import type { ScenarioName } from "../../apps/mobile/dev/scenarios/scenarios";
 
 const START_TIME = new Date("2027-01-09T09:41:00-05:00");
+const LONGEST_ANIMATION_MS = 1_100;
 
 /** Drives the browser preview as a user does, and the stand-in phone through its preview controls. */
 export class PreviewApp {
@@ -37,6 +38,10 @@ export class PreviewApp {
 
   async expectText(text: string | RegExp) {
     await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  waitForAnimations() {
+    return this.page.waitForTimeout(LONGEST_ANIMATION_MS);
   }
 
   /** Walks past a milestone, then stops the automatic reading and returns to the previous screen. */
