@@ -14,7 +14,7 @@ export const PRIVACY_DOCUMENT: Document = {
     },
     {
       heading: "What Lampway asks for",
-      body: "Motion access, to read your step count, and notifications, if you want them. On iPhone, saving a verse card asks to add it to your photos. It never uses your location or microphone. Verses are read by a voice on your phone.",
+      body: "Motion access, to read your step count, and notifications, if you want them. On iPhone, saving a verse card asks to add it to your photos. Lampway never uses your location or microphone. Verses are read by a voice on your phone.",
     },
     {
       heading: "What leaves this phone",

@@ -74,8 +74,8 @@ export function TierComparison(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingVertical: spacing.gap, paddingRight: spacing.sm },
+  table: { paddingVertical: spacing.gap, paddingRight: spacing.sm, paddingLeft: spacing.gap },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
   name: { flex: 1 },
-  cell: { width: 42, alignItems: "center" },
+  cell: { width: 40, alignItems: "center" },
 });

@@ -94,7 +94,7 @@ export function WalkSummary({ session }: { session: WalkSession }): ReactNode {
                 isChecked={index === selectedIndex}
                 onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
               >
-                <VerseQuote verseId={verseId} />
+                <VerseQuote verseId={verseId} numberOfLines={index === selectedIndex ? undefined : 3} />
               </RadioCard>
             ))}
           </RadioGroup>
