@@ -10,6 +10,7 @@ const CHIME_TIMEOUT_MS = 1_200;
 
 export interface Reading extends SpeechRequest {
   trigger: PlaybackTrigger;
+  onChimeStart(): void;
 }
 
 export type ReadingOutcome = SpeechOutcome | "muted";
@@ -52,7 +53,7 @@ function playChime({ audioSession, clock, logger }: Services, signal: AbortSigna
 export async function playReading(
   services: Services,
   audio: AudioController,
-  { trigger, ...request }: Reading,
+  { trigger, onChimeStart, ...request }: Reading,
   signal: AbortSignal,
 ): Promise<ReadingOutcome> {
   try {
@@ -60,7 +61,11 @@ export async function playReading(
     await audio.duckOtherAudio(trigger);
     // iOS can report a stale volume until the audio session is active.
     if (await isMuted(services)) return "muted";
-    if (trigger !== "tap" && !signal.aborted) await playChime(services, signal);
+    if (trigger !== "tap" && !signal.aborted) {
+      const chime = playChime(services, signal);
+      onChimeStart();
+      await chime;
+    }
     return await speakText(services, { ...request, voiceId: await validVoiceId }, signal);
   } catch (error) {
     services.logger.logError("playReading", error);

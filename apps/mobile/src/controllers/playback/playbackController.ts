@@ -66,14 +66,18 @@ export function createPlaybackController(
   async function playEntry({ verse, trigger, abortController: { signal } }: QueueEntry): Promise<ReadingOutcome> {
     if (signal.aborted) return "stopped";
     stores.playback.setState({ activeVerse: verse, unheard: null });
-    if (trigger === "automatic") {
-      stores.navigation.setState({ request: { screen: "verse", milestone: verse } });
+
+    // Rendering the screen blocks the JavaScript thread, so it happens during the chime instead of before it.
+    function showVerse(): void {
+      if (trigger === "automatic") stores.navigation.setState({ request: { screen: "verse", milestone: verse } });
     }
 
     const { voiceId, speechRate } = stores.settings.getState();
     const text = verse === null ? SAMPLE_TEXT : formatSpeech(getCurrentLibrary(stores).getVerse(verse.verseId));
-    const outcome = await playReading(services, audio, { text, voiceId, rate: speechRate, trigger }, signal);
+    const reading = { text, voiceId, rate: speechRate, trigger, onChimeStart: showVerse };
+    const outcome = await playReading(services, audio, reading, signal);
     if (signal.aborted) return "stopped";
+    if (outcome === "muted" || outcome === "failed") showVerse();
     if (verse !== null) recordOutcome(verse, outcome);
     return outcome;
   }
