@@ -38,7 +38,7 @@ export function KeptDetail({ keptVerse }: { keptVerse: KeptVerse }): ReactNode {
       palette={getPaletteMood(verse, mood)}
       header={
         <NavigationBar
-          action="back"
+          action="close"
           title={appendMood(formatRelativeDate(date, todayDate), mood)}
           onPress={closeScreen}
         />

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatCount } from "../../formatting/numbers";
+import { useCoveredRowLimit } from "../../hooks/useCoveredRowLimit";
 import { useVerseLibrary } from "../../hooks/useVerses";
 import { spacing } from "../../theme";
 import { CenteredMessage, Circle, Icon, PageTitle, Screen, SearchIcon } from "../ui";
@@ -21,6 +22,7 @@ const EMPTY_FILTER: Filter = { query: "", mood: null };
 export function KeptList({ keptVerses }: { keptVerses: readonly KeptVerse[] }): ReactNode {
   const library = useVerseLibrary();
   const listRef = useRef<FlashListRef<KeptVerse>>(null);
+  const { rowLimit, onViewableItemsChanged } = useCoveredRowLimit();
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
   const moods = MOODS.filter((mood) => mood === filter.mood || keptVerses.some((keptVerse) => keptVerse.mood === mood));
@@ -43,7 +45,8 @@ export function KeptList({ keptVerses }: { keptVerses: readonly KeptVerse[] }): 
       {moods.length > 0 && <MoodFilter moods={moods} value={filter.mood} onChange={(mood) => applyFilter({ mood })} />}
       <FlashList
         ref={listRef}
-        data={matchingVerses}
+        data={matchingVerses.slice(0, rowLimit)}
+        onViewableItemsChanged={onViewableItemsChanged}
         keyExtractor={(keptVerse) => keptVerse.verseId}
         renderItem={({ item }) => <KeptRow keptVerse={item} />}
         // Anchoring would leave a newly kept verse scrolled out of view above the first row.

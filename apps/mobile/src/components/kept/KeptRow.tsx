@@ -17,7 +17,7 @@ export const KeptRow = memo(function KeptRow({ keptVerse }: { keptVerse: KeptVer
   const todayDate = useTodayDate();
 
   return (
-    <PressableCard onPress={() => router.navigate(`/kept/${verseId}`)} style={styles.row}>
+    <PressableCard testID="kept-row" onPress={() => router.navigate(`/kept/${verseId}`)} style={styles.row}>
       <ThumbnailHeading
         palette={getPaletteMood(verse, mood)}
         title={formatReference(verse)}

@@ -8,7 +8,8 @@ import { useUnsealFeedback } from "../../hooks/useUnsealFeedback";
 import { useWriteFailureToast } from "../../hooks/useWriteFailureToast";
 import { ToastLayer } from "./ToastLayer";
 
-const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
+/** The screen underneath stays laid out, so it shows through a backdrop and a list keeps its position. */
+const OVERLAY_OPTIONS: NativeStackNavigationOptions = { presentation: "transparentModal", animation: "fade" };
 
 const SHEET_ROUTES = [
   "mood",
@@ -48,19 +49,19 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="today" options={{ animation: "none" }} />
           <Stack.Screen name="history" />
-          <Stack.Screen name="kept/[verseId]" />
+          <Stack.Screen name="kept/[verseId]" options={OVERLAY_OPTIONS} />
           {/* Modal, so that an automatic reading also covers an open sheet. */}
           <Stack.Screen name="verse/[date]/[index]" options={{ presentation: "fullScreenModal", animation: "fade" }} />
           <Stack.Screen name="walk" options={slideUpOptions} />
           <Stack.Screen name="upgrade" options={slideUpOptions} />
           {SHEET_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+            <Stack.Screen key={name} name={name} options={OVERLAY_OPTIONS} />
           ))}
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Screen name="backup/import" options={SHEET_OPTIONS} />
+        <Stack.Screen name="backup/import" options={OVERLAY_OPTIONS} />
       </Stack>
       {isOnboarded && <OnboardedEffects />}
     </>
