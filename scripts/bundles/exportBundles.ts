@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import { runExpoTool } from "../native/config/runExpoTool";
+import { runExpoTool } from "../expo/runExpoTool";
 
 const ENTRY_DIRECTORIES = { production: "../../apps/mobile", dev: "../../apps/mobile/dev" };
 

@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import { runExpoTool } from "./runExpoTool";
+import { runExpoTool } from "../../expo/runExpoTool";
 
 interface ExpoModule {
   packageName: string;

@@ -1,7 +1,7 @@
 import { cpSync, existsSync, symlinkSync } from "node:fs";
 import path from "node:path";
 
-import { runExpoTool } from "./runExpoTool";
+import { runExpoTool } from "../../expo/runExpoTool";
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, "../../..");
 const APP_PATH = "apps/mobile";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { AboutGroup, DataGroup } from "../../src/components/settings/DataGroups";
+import { AboutGroup } from "../../src/components/settings/AboutGroup";
+import { DataGroup } from "../../src/components/settings/DataGroup";
 import { PlusGroup } from "../../src/components/settings/PlusGroup";
 import { ListeningGroup, WalkingGroup } from "../../src/components/settings/PreferenceGroups";
 import { PageTitle, ScrollScreen } from "../../src/components/ui";

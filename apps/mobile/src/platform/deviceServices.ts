@@ -16,7 +16,7 @@ import { createSharing } from "./sharing";
 import { createSpeechEngine } from "./speech/speechEngine";
 import { createStepSource } from "./steps/stepSource";
 import { createSystemInfo } from "./systemInfo";
-import { createWidgetPublisher } from "./widgetPublisher";
+import { createWidgetPublisher } from "./widgets/widgetPublisher";
 
 export function createDeviceServices(): Services {
   const clock = createClock();

@@ -1,7 +1,7 @@
 import { getUnsealedVerses } from "@lampway/core";
 
 import { registerHeadlessTasks } from "../../src/platform/headlessTasks";
-import { createWidgetPublisher } from "../../src/platform/widgetPublisher";
+import { createWidgetPublisher } from "../../src/platform/widgets/widgetPublisher";
 import { selectToday } from "../../src/stores/daySelectors";
 import { collectProps, installWidget, resetLauncher, runWidgetTask } from "../deviceMocks/androidLauncher";
 import {

@@ -3,9 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useSafePadding } from "../../hooks/useSafePadding";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { spacing } from "../../theme";
-import { useSafePadding } from "../ui";
 import { Landscape, type LandscapeProps } from "./Landscape";
 import { SkyScrollView } from "./SkyScrollView";
 

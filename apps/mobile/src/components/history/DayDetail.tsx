@@ -12,8 +12,8 @@ import { useTodayDate } from "../../hooks/useToday";
 import { getVersePath } from "../../navigation";
 import { selectDay } from "../../stores/daySelectors";
 import { getProgressPaletteName, sizes, spacing } from "../../theme";
+import { ThumbnailHeading } from "../artwork/ThumbnailHeading";
 import { Banner, Card, HeadphonesIcon, Icon, Spinner, SpringPressable, Text, TriangleAlertIcon } from "../ui";
-import { ThumbnailHeading } from "../verse/ThumbnailHeading";
 import { VerseQuote } from "../verse/VerseQuote";
 
 function DayWalks({ date }: { date: LocalDate }): ReactNode {

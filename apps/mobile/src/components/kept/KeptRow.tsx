@@ -8,8 +8,8 @@ import { appendMood } from "../../formatting/labels";
 import { useTodayDate } from "../../hooks/useToday";
 import { useVerseLibrary } from "../../hooks/useVerses";
 import { sizes, spacing } from "../../theme";
+import { ThumbnailHeading } from "../artwork/ThumbnailHeading";
 import { ChevronRightIcon, Icon, PressableCard, Text } from "../ui";
-import { ThumbnailHeading } from "../verse/ThumbnailHeading";
 
 export const KeptRow = memo(function KeptRow({ keptVerse }: { keptVerse: KeptVerse }): ReactNode {
   const { verseId, date, mood } = keptVerse;

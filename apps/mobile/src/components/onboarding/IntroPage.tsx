@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { useSafePadding } from "../../hooks/useSafePadding";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { palettes, spacing } from "../../theme";
 import { Landscape } from "../artwork/Landscape";
-import { Text, useSafePadding } from "../ui";
+import { Text } from "../ui";
 import { ListeningPicture, MoodsPicture, PICTURE_HEIGHT, SealsPicture } from "./IntroPictures";
 
 const SWIPE_DISTANCE = 40;

@@ -3,9 +3,10 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppStore } from "../../hooks/useAppStore";
+import { useSafePadding } from "../../hooks/useSafePadding";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { sizes, spacing } from "../../theme";
-import { ToastBar, useSafePadding } from "../ui";
+import { ToastBar } from "../ui";
 
 const MESSAGE_DURATION_MS = 5_000;
 const ACTION_DURATION_MS = 10_000;

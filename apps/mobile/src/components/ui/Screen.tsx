@@ -1,18 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSafePadding } from "../../hooks/useSafePadding";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { spacing, useColors } from "../../theme";
-
-/** The padding that keeps content clear of the status bar and the home indicator. */
-export function useSafePadding(): { paddingTop: number; paddingBottom: number } {
-  const insets = useSafeAreaInsets();
-  return {
-    paddingTop: Math.max(insets.top + spacing.sm, spacing.md),
-    paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.gutter),
-  };
-}
 
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useBackButton } from "../../hooks/useBackButton";
+import { useSafePadding } from "../../hooks/useSafePadding";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { radii, spacing, useColors } from "../../theme";
 import { IconButton } from "./IconButton";
 import { XIcon } from "./icons";
-import { useSafePadding } from "./Screen";
 import { Text } from "./Text";
 
 interface SheetProps {

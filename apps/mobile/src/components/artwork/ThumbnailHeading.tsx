@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, type PaletteName } from "../../theme";
-import { LandscapeTile } from "../artwork/LandscapeTile";
+import { LandscapeTile } from "./LandscapeTile";
 import { Text } from "../ui";
 
 interface ThumbnailHeadingProps {

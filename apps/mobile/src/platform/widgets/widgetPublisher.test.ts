@@ -1,11 +1,11 @@
-import { collectProps, installWidget, resetLauncher } from "../../test/deviceMocks/androidLauncher";
-import { describeOnPlatform } from "../../test/deviceMocks/describeOnPlatform";
-import { resetWidgetExtension, widgetExtension } from "../../test/deviceMocks/extensionStorage";
+import { collectProps, installWidget, resetLauncher } from "../../../test/deviceMocks/androidLauncher";
+import { describeOnPlatform } from "../../../test/deviceMocks/describeOnPlatform";
+import { resetWidgetExtension, widgetExtension } from "../../../test/deviceMocks/extensionStorage";
 import { createWidgetPublisher } from "./widgetPublisher";
 
-jest.mock("@bacons/apple-targets", () => require("../../test/deviceMocks/extensionStorage").requireAppleTargets());
+jest.mock("@bacons/apple-targets", () => require("../../../test/deviceMocks/extensionStorage").requireAppleTargets());
 jest.mock("react-native-android-widget", () =>
-  require("../../test/deviceMocks/androidLauncher").requireWidgetLibrary(),
+  require("../../../test/deviceMocks/androidLauncher").requireWidgetLibrary(),
 );
 
 const publisher = createWidgetPublisher();
