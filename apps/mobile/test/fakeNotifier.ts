@@ -3,7 +3,7 @@ import { createEmitter } from "../dev/standIns/emitter";
 import type { EventLog } from "../dev/standIns/eventLog";
 import type { NotificationTime, Notifier } from "../src/services/notifier";
 
-export interface ScheduledNotification {
+interface ScheduledNotification {
   id: string;
   time: NotificationTime;
   body: string;

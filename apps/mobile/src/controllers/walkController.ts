@@ -21,7 +21,7 @@ import type { PlaybackController } from "./playback/playbackController";
 import type { StepController } from "./steps/stepController";
 import type { TodayController } from "./todayController";
 
-export type WalkStartResult = "started" | "needsPlus" | "needsSteps";
+type WalkStartResult = "started" | "needsPlus" | "needsSteps";
 
 export interface WalkController {
   /** Resolves to "started" too when a walk is already in progress. */

@@ -16,7 +16,7 @@ import type { NotificationPermission } from "../services/notifier";
 import type { StepSourceStatus } from "../services/stepSource";
 import { createDayStore, type DayStore } from "./dayStore";
 
-export type HydrationStatus = "loading" | "ready" | "readFailed" | "newerFormat";
+type HydrationStatus = "loading" | "ready" | "readFailed" | "newerFormat";
 
 interface StatusState {
   hydration: HydrationStatus;
@@ -51,7 +51,7 @@ interface PlaybackState {
   unheard: { verse: PlayableVerse; cause: "muted" | "failed" } | null;
 }
 
-export type NavigationRequest = { screen: "today" } | { screen: "verse"; milestone: MilestoneKey };
+type NavigationRequest = { screen: "today" } | { screen: "verse"; milestone: MilestoneKey };
 
 export interface Toast {
   message: string;

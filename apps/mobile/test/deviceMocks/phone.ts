@@ -49,7 +49,7 @@ export function startSystemTimer(delayMs: number, callback: () => void) {
 }
 
 /** iOS suspends a background app that has neither a playing player nor a background task. */
-export function isProcessSuspended() {
+function isProcessSuspended() {
   if (Platform.OS !== "ios" || !phone.isScreenLocked) return false;
   const isPlaying = [...phone.players].some((player) => player.isOutputRunning);
   return !(isPlaying && phone.audioMode?.shouldPlayInBackground) && phone.ios.backgroundTaskIds.size === 0;

@@ -26,7 +26,7 @@ export interface Model {
   walkState: "none" | "running" | "paused";
 }
 
-export function getLocalDayNumber(timestampMs: number): number {
+function getLocalDayNumber(timestampMs: number): number {
   const time = new NativeDate(timestampMs);
   return Date.UTC(time.getFullYear(), time.getMonth(), time.getDate()) / DAY_MS;
 }

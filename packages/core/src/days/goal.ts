@@ -1,8 +1,8 @@
 import { shiftDate, type LocalDate } from "../dates/localDate";
 import { hasUnsealedMilestone, type DayRecord } from "./dayRecord";
 
-export const MIN_GOAL_STEPS = 1_000;
-export const MAX_GOAL_STEPS = 50_000;
+const MIN_GOAL_STEPS = 1_000;
+const MAX_GOAL_STEPS = 50_000;
 export const GOAL_INCREMENT = 500;
 export const DEFAULT_GOAL_STEPS = 10_000;
 

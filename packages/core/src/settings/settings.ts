@@ -7,7 +7,7 @@ export const MIN_SPEECH_RATE = 0.8;
 export const MAX_SPEECH_RATE = 1.2;
 export const SILENCE_DURATIONS_SEC = [15, 30, 60] as const;
 
-export type SilenceSec = (typeof SILENCE_DURATIONS_SEC)[number];
+type SilenceSec = (typeof SILENCE_DURATIONS_SEC)[number];
 
 export interface Settings extends GoalSchedule {
   /** Null selects the device's default English voice. */

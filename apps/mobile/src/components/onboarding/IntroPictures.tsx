@@ -11,7 +11,7 @@ import { HeadphonesIcon, Icon } from "../ui";
 /** Every picture is 170 points high at scale 1. */
 export const PICTURE_HEIGHT = 170;
 
-export interface PictureProps {
+interface PictureProps {
   scale: number;
 }
 

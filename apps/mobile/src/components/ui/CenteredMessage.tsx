@@ -6,7 +6,7 @@ import { Button } from "./Button";
 import { Text } from "./Text";
 
 interface CenteredMessageProps {
-  artwork?: ReactNode;
+  artwork: ReactNode;
   title: string;
   message: string;
   action?: { label: string; onPress(): void };

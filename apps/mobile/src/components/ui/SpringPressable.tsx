@@ -8,7 +8,7 @@ const SPRING = { duration: 180, dampingRatio: 0.8 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface SpringPressableProps extends Omit<PressableProps, "style"> {
+export interface SpringPressableProps extends Omit<PressableProps, "style" | "onPressIn"> {
   style?: StyleProp<ViewStyle>;
 }
 

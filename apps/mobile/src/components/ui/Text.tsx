@@ -7,7 +7,7 @@ import { getMaxFontScale, narrowTextStyles, textStyles, useColors, type Colors, 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: keyof Colors;
-  align?: "center" | "right";
+  align?: "center";
 }
 
 export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
