@@ -13,7 +13,7 @@ import { createRuntime, type Runtime } from "../src/controllers/runtime";
 import type { Clock } from "../src/services/clock";
 import type { Services } from "../src/services/services";
 import { createFakeFileTransfer, type FakeFileTransfer } from "./fakeFileTransfer";
-import { createMemoryStorage, type MemoryStorage } from "./memoryStorage";
+import { createFakeKeyValueStorage, type FakeKeyValueStorage } from "./fakeKeyValueStorage";
 
 /** Saturday 2027-01-09 at 09:00 local time. Pass it to the test runner's fake timers. */
 export const START_TIME = new Date(2027, 0, 9, 9);
@@ -24,7 +24,7 @@ export interface TestProcess extends StandIns {
   runtime: Runtime;
   device: DeviceStore;
   log: EventLog;
-  storage: MemoryStorage;
+  storage: FakeKeyValueStorage;
   fileTransfer: FakeFileTransfer;
   loggedErrors: { operation: string; error: unknown }[];
   /** Kills this process without saving, and returns a new one, not yet started, on the same phone. */
@@ -40,7 +40,7 @@ export interface TestOptions extends Omit<SeedData, "settings"> {
   seed?: number;
 }
 
-function createProcess(device: DeviceStore, storage: MemoryStorage, seed: number, overrides: Partial<Services>) {
+function createProcess(device: DeviceStore, storage: FakeKeyValueStorage, seed: number, overrides: Partial<Services>) {
   const baseClock = overrides.clock ?? timeoutClock;
   let isKilled = false;
   const clock: Clock = {
@@ -76,7 +76,7 @@ function createProcess(device: DeviceStore, storage: MemoryStorage, seed: number
 
   function killProcess(): TestProcess {
     isKilled = true;
-    return createProcess(device, createMemoryStorage(storage.entries), seed + 1, overrides);
+    return createProcess(device, createFakeKeyValueStorage(storage.entries), seed + 1, overrides);
   }
 
   return { ...standIns, runtime, device, log, storage, fileTransfer, loggedErrors, killProcess };
@@ -87,13 +87,13 @@ export async function createTestProcess(options: TestOptions = {}): Promise<Test
   const { scenario = "free", settings, device, services = {}, seed = 1, ...records } = options;
   const clock = services.clock ?? timeoutClock;
   const { data, deviceState } = createScenario(scenario, clock.getTimeMs(), seed);
-  const storage = createMemoryStorage();
+  const storage = createFakeKeyValueStorage();
   await seedStorage(
     { storage, clock },
     { ...data, ...records, settings: data.settings && { ...data.settings, ...settings } },
   );
   const deviceStore = createStore<DeviceState>(() => ({ ...deviceState, ...device }));
-  return createProcess(deviceStore, createMemoryStorage(storage.entries), seed, services);
+  return createProcess(deviceStore, createFakeKeyValueStorage(storage.entries), seed, services);
 }
 
 /** Returns a process that has launched in the foreground. */

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ProgressCard } from "../../src/components/today/ProgressCard";
 import { TodayActions } from "../../src/components/today/TodayActions";
 import { DamageBanner, StepSourceBanner, WriteFailureBanner } from "../../src/components/today/TodayBanners";
-import { TodayHeader } from "../../src/components/today/TodayHeader";
+import { GreetingHeader } from "../../src/components/today/GreetingHeader";
 import { TodayVerses } from "../../src/components/today/TodayVerses";
 import { WeekCard } from "../../src/components/today/WeekCard";
 import { ScrollScreen } from "../../src/components/ui";
@@ -11,7 +11,7 @@ import { ScrollScreen } from "../../src/components/ui";
 export default function TodayRoute(): ReactNode {
   return (
     <ScrollScreen isAboveTabBar>
-      <TodayHeader />
+      <GreetingHeader />
       <WriteFailureBanner />
       <DamageBanner />
       <StepSourceBanner />

@@ -12,7 +12,7 @@ export function PreviewFrame({ device, children }: { device: DeviceStore; childr
   const colors = useColors();
   const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_PANEL;
   return (
-    <View style={[styles.fill, isWide && styles.desk, { backgroundColor: colors.background }]}>
+    <View style={[styles.fill, isWide && styles.wideLayout, { backgroundColor: colors.background }]}>
       <View style={isWide ? [styles.phone, { borderColor: colors.border }] : styles.fill}>{children}</View>
       {isWide && <ControlPanel device={device} />}
     </View>
@@ -21,6 +21,6 @@ export function PreviewFrame({ device, children }: { device: DeviceStore; childr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  desk: { flexDirection: "row", justifyContent: "center", gap: spacing.xl, padding: spacing.md },
+  wideLayout: { flexDirection: "row", justifyContent: "center", gap: spacing.xl, padding: spacing.md },
   phone: { width: 392, maxHeight: 846, overflow: "hidden", borderRadius: radii.artwork, borderWidth: 1 },
 });

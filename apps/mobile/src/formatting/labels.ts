@@ -18,7 +18,7 @@ export const SEAL_LABELS: Record<MilestoneIndex, string> = {
   4: "Fourth seal",
 };
 
-export const PLAN_LABELS: Record<Plan, string> = { annual: "Annual", monthly: "Monthly", lifetime: "Lifetime" };
+export const PLUS_PLAN_LABELS: Record<Plan, string> = { annual: "Annual", monthly: "Monthly", lifetime: "Lifetime" };
 
 export const TRANSLATION_LABELS: Record<Translation, { fullName: string; shortName: string }> = {
   web: { fullName: "World English Bible", shortName: "World English" },

@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatTimer } from "./numbers";
+import { formatCount, formatWalkDuration, formatTimer } from "./numbers";
 
 describe("formatCount", () => {
   it.each([
@@ -21,13 +21,13 @@ describe("formatTimer", () => {
   });
 });
 
-describe("formatDuration", () => {
+describe("formatWalkDuration", () => {
   it.each([
     [59_999, "59 sec"],
     [60_000, "1 min"],
     [3_599_999, "59 min"],
     [3_900_000, "1h 5m"],
   ])("formats %i ms as %s", (durationMs, expectedText) => {
-    expect(formatDuration(durationMs)).toBe(expectedText);
+    expect(formatWalkDuration(durationMs)).toBe(expectedText);
   });
 });

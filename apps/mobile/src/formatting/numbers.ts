@@ -18,7 +18,7 @@ export function formatTimer(totalSeconds: number): string {
 }
 
 /** Returns "45 sec", "32 min" or "1h 5m". */
-export function formatDuration(durationMs: number): string {
+export function formatWalkDuration(durationMs: number): string {
   const minutes = Math.floor(durationMs / 60_000);
   if (minutes === 0) return `${Math.floor(durationMs / 1000)} sec`;
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)}h ${minutes % 60}m`;

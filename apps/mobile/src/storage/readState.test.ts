@@ -2,25 +2,25 @@ import { DEFAULT_SETTINGS, EMPTY_HISTORY_SUMMARY, listRecords } from "@lampway/c
 import { createDayRecord, createKeptVerse, createWalkSession } from "@lampway/core/test";
 import { describe, expect, it } from "vitest";
 
-import { createMemoryStorage } from "../../test/memoryStorage";
+import { createFakeKeyValueStorage } from "../../test/fakeKeyValueStorage";
 import { readLaunchState } from "./readState";
-import { NewerFormatError, serializeValue } from "./valueFormat";
+import { NewerFormatError, serializeEnvelope } from "./valueFormat";
 import { createValueStorage } from "./valueStorage";
 
 const SETTINGS = { ...DEFAULT_SETTINGS, goalSteps: 6000, silenceSec: 60, onboarded: true, onboardedDate: "2026-12-30" };
 const TRUNCATED_TEXT = '{"version":1,"data":[{"da';
 const CHECKPOINT_ENTRY = {
-  "lampway/history-checkpoint": serializeValue({ ...EMPTY_HISTORY_SUMMARY, endDate: "2027-01-01" }),
+  "lampway/history-checkpoint": serializeEnvelope({ ...EMPTY_HISTORY_SUMMARY, endDate: "2027-01-01" }),
 };
 
 function createStorage(overrides = {}) {
   const entries = {
-    "lampway/settings": serializeValue(SETTINGS),
-    "lampway/days/2026-12": serializeValue([createDayRecord({ date: "2026-12-31" })]),
-    "lampway/days/2027-01": serializeValue([createDayRecord({ goalSteps: 6000 })]),
-    "lampway/kept/2026-12": serializeValue([createKeptVerse({ date: "2026-12-31" })]),
+    "lampway/settings": serializeEnvelope(SETTINGS),
+    "lampway/days/2026-12": serializeEnvelope([createDayRecord({ date: "2026-12-31" })]),
+    "lampway/days/2027-01": serializeEnvelope([createDayRecord({ goalSteps: 6000 })]),
+    "lampway/kept/2026-12": serializeEnvelope([createKeptVerse({ date: "2026-12-31" })]),
   };
-  return createMemoryStorage(Object.entries({ ...entries, ...overrides }));
+  return createFakeKeyValueStorage(Object.entries({ ...entries, ...overrides }));
 }
 
 function readState(storage) {
@@ -33,7 +33,9 @@ function listDates(state) {
 
 describe("valid data", () => {
   it("is a fresh install when storage is empty", async () => {
-    expect(await readState(createMemoryStorage())).toMatchObject({ settings: { onboarded: false, goalSteps: 10_000 } });
+    expect(await readState(createFakeKeyValueStorage())).toMatchObject({
+      settings: { onboarded: false, goalSteps: 10_000 },
+    });
   });
 
   it("is read without a write", async () => {
@@ -59,7 +61,7 @@ describe("valid data", () => {
   it("closes a killed walk at its last checkpoint", async () => {
     const walk = createWalkSession({ endedAt: null, checkpointAt: "2027-01-09T13:12:00.000Z" });
 
-    const state = await readState(createStorage({ "lampway/walks/2027-01": serializeValue([walk]) }));
+    const state = await readState(createStorage({ "lampway/walks/2027-01": serializeEnvelope([walk]) }));
 
     expect(listRecords(state.walksByMonth)).toMatchObject([{ endedAt: "2027-01-09T13:12:00.000Z" }]);
   });
@@ -101,13 +103,13 @@ describe("a damaged value", () => {
   it("keeps its valid records", async () => {
     const days = [createDayRecord({ date: "2027-01-07" }), null, createDayRecord({ steps: -1 })];
 
-    const state = await readState(createStorage({ "lampway/days/2027-01": serializeValue(days) }));
+    const state = await readState(createStorage({ "lampway/days/2027-01": serializeEnvelope(days) }));
 
     expect(listDates(state)).toEqual(["2026-12-31", "2027-01-07"]);
   });
 
   it("keeps its valid settings", async () => {
-    const storage = createStorage({ "lampway/settings": serializeValue({ ...SETTINGS, speechRate: 9 }) });
+    const storage = createStorage({ "lampway/settings": serializeEnvelope({ ...SETTINGS, speechRate: 9 }) });
 
     expect((await readState(storage)).settings).toMatchObject({ silenceSec: 60, speechRate: 1 });
   });
@@ -133,7 +135,7 @@ describe("a damaged value", () => {
   });
 
   it("in the entitlement grants nothing", async () => {
-    const state = await readState(createStorage({ "lampway/entitlement": serializeValue({ tier: "plus" }) }));
+    const state = await readState(createStorage({ "lampway/entitlement": serializeEnvelope({ tier: "plus" }) }));
 
     expect(state.entitlement).toBeNull();
   });

@@ -10,12 +10,12 @@ export class NewerFormatError extends Error {
   }
 }
 
-export function serializeValue(data: unknown): string {
+export function serializeEnvelope(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
 /** Returns the envelope's unvalidated data, or undefined when `text` is not an envelope. */
-export function parseValue(key: string, text: string): unknown {
+export function parseEnvelope(key: string, text: string): unknown {
   let envelope: z.infer<typeof envelopeSchema>;
   try {
     envelope = envelopeSchema.parse(JSON.parse(text));

@@ -1,7 +1,7 @@
 import type { Services } from "../services/services";
 import type { Decoder } from "./decoders";
 import { DAMAGE_NOTICE_KEY, getQuarantineKey, isAppKey } from "./storageKeys";
-import { parseValue, serializeValue } from "./valueFormat";
+import { parseEnvelope, serializeEnvelope } from "./valueFormat";
 
 /** Stands for the value of a key whose last write or removal did not complete. */
 const UNKNOWN_VALUE = Symbol("unknown value");
@@ -38,7 +38,7 @@ export function createValueStorage({ storage, clock }: Pick<Services, "storage" 
     if (isStored(key, value)) return;
     if (value === null) return removeKeys([key]);
     storedValues.set(key, UNKNOWN_VALUE);
-    await storage.setItem(key, serializeValue(value));
+    await storage.setItem(key, serializeEnvelope(value));
     storedValues.set(key, value);
   }
 
@@ -54,7 +54,7 @@ export function createValueStorage({ storage, clock }: Pick<Services, "storage" 
     if (keys.length === 0) return values;
     for (const [key, text] of await storage.multiGet(keys)) {
       if (text === null) continue;
-      const { value, isDamaged } = decode(parseValue(key, text));
+      const { value, isDamaged } = decode(parseEnvelope(key, text));
       if (isDamaged) await quarantineValue(key, text, value);
       storedValues.set(key, value);
       values.set(key, value);
@@ -65,7 +65,7 @@ export function createValueStorage({ storage, clock }: Pick<Services, "storage" 
   async function peekValue<T>(key: string, decode: Decoder<T>): Promise<T | null> {
     const [entry] = await storage.multiGet([key]);
     const text = entry?.[1] ?? null;
-    return text === null ? null : decode(parseValue(key, text)).value;
+    return text === null ? null : decode(parseEnvelope(key, text)).value;
   }
 
   async function listKeys(): Promise<string[]> {

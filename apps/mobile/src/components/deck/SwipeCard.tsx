@@ -17,8 +17,8 @@ import { Text } from "../ui";
 
 const ACTIVATION_DISTANCE = 12;
 const COMMIT_DISTANCE = 100;
-/** A release counts as far as the card would coast in this time, so a short flick commits too. */
-const COAST_SECONDS = 0.12;
+/** The release position is projected this far ahead at the release velocity, so a short flick commits too. */
+const PROJECTION_SECONDS = 0.12;
 const DEGREES_PER_POINT = 0.045;
 const NEXT_CARD_DEGREES = -2;
 const EXIT_DURATION_MS = 240;
@@ -30,13 +30,13 @@ export type CardPosition = "top" | "next" | SwipeAction;
 
 const DIRECTIONS: Record<SwipeAction, number> = { keep: 1, skip: -1 };
 
-function Stamp({ action, offsetX }: { action: SwipeAction; offsetX: SharedValue<number> }): ReactNode {
+function ActionLabel({ action, offsetX }: { action: SwipeAction; offsetX: SharedValue<number> }): ReactNode {
   const direction = DIRECTIONS[action];
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(offsetX.get() * direction, [ACTIVATION_DISTANCE, COMMIT_DISTANCE / 1.5], [0, 1], "clamp"),
   }));
   return (
-    <Animated.View aria-hidden style={[styles.stamp, styles[action], animatedStyle]}>
+    <Animated.View aria-hidden style={[styles.actionLabel, styles[action], animatedStyle]}>
       <Text variant="heading" color="onAccent">
         {action === "keep" ? "Keep" : "Skip"}
       </Text>
@@ -66,7 +66,7 @@ export function SwipeCard({ position, onSwipe, children }: SwipeCardProps): Reac
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => offsetX.set(event.translationX))
     .onEnd((event, isCompleted) => {
-      const projectedX = event.translationX + event.velocityX * COAST_SECONDS;
+      const projectedX = event.translationX + event.velocityX * PROJECTION_SECONDS;
       if (isCompleted && Math.abs(projectedX) >= COMMIT_DISTANCE)
         scheduleOnRN(onSwipe, projectedX > 0 ? "keep" : "skip");
       else offsetX.set(withSpring(0, { velocity: event.velocityX }));
@@ -95,8 +95,8 @@ export function SwipeCard({ position, onSwipe, children }: SwipeCardProps): Reac
         style={[styles.card, { pointerEvents: isTop ? "auto" : "none" }, animatedStyle]}
       >
         {children}
-        <Stamp action="keep" offsetX={offsetX} />
-        <Stamp action="skip" offsetX={offsetX} />
+        <ActionLabel action="keep" offsetX={offsetX} />
+        <ActionLabel action="skip" offsetX={offsetX} />
       </Animated.View>
     </GestureDetector>
   );
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     boxShadow: "0 6px 16px rgba(0, 0, 0, 0.18)",
     transformOrigin: "bottom",
   },
-  stamp: {
+  actionLabel: {
     position: "absolute",
     bottom: spacing.xl,
     paddingHorizontal: spacing.md,

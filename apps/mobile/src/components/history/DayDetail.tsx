@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatDateWithWeekday } from "../../formatting/dates";
 import { appendMood } from "../../formatting/labels";
-import { formatCount, formatDuration, formatNumber } from "../../formatting/numbers";
+import { formatCount, formatWalkDuration, formatNumber } from "../../formatting/numbers";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useLoadedMonth } from "../../hooks/useLoadedMonth";
 import { useTodayDate } from "../../hooks/useToday";
@@ -24,7 +24,7 @@ function DayWalks({ date }: { date: LocalDate }): ReactNode {
     <View key={id} style={styles.walk}>
       <Icon glyph={HeadphonesIcon} color="textSecondary" size={sizes.smallIcon} />
       <Text variant="small" color="textSecondary" style={styles.walkText}>
-        Guided walk · {formatDuration(durationMs)} · {formatCount(sessionSteps, "step")}
+        Guided walk · {formatWalkDuration(durationMs)} · {formatCount(sessionSteps, "step")}
       </Text>
     </View>
   ));

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { PLAN_LABELS } from "../../formatting/labels";
+import { PLUS_PLAN_LABELS } from "../../formatting/labels";
 import { useRestorePurchases } from "../../hooks/useRestorePurchases";
 import { useShowToast } from "../../hooks/useShowToast";
 import { useActivePlan, useManageSubscription } from "../../hooks/useSubscription";
@@ -19,7 +19,7 @@ export function PlusGroup(): ReactNode {
       <LinkRow
         icon={SparklesIcon}
         label="Manage subscription"
-        value={plan === null ? "Free" : PLAN_LABELS[plan]}
+        value={plan === null ? "Free" : PLUS_PLAN_LABELS[plan]}
         onPress={hasSubscription ? manageSubscription : () => router.navigate("/upgrade")}
       />
       <LinkRow

@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { landscapeColors } from "../../theme";
 
 const SPARKLE_PATH = "M12 0Q13.5 10.5 24 12Q13.5 13.5 12 24Q10.5 13.5 0 12Q10.5 10.5 12 0Z";
-const STAGGER_MS = 90;
+const SPARKLE_INTERVAL_MS = 90;
 
 /** Positions in the ring's square, all outside the ring itself. */
 const SPARKLES = [
@@ -23,7 +23,11 @@ export const GoalSparkles = memo(function GoalSparkles(): ReactNode {
   return (
     <View aria-hidden style={styles.overlay}>
       {SPARKLES.map(({ size, ...position }, index) => (
-        <Animated.View key={index} entering={ZoomIn.delay(index * STAGGER_MS)} style={[styles.sparkle, position]}>
+        <Animated.View
+          key={index}
+          entering={ZoomIn.delay(index * SPARKLE_INTERVAL_MS)}
+          style={[styles.sparkle, position]}
+        >
           <Svg width={size} height={size} viewBox="0 0 24 24">
             <Path d={SPARKLE_PATH} fill={landscapeColors.accentText} />
           </Svg>

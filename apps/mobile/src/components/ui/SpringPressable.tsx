@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
-const PRESSED_SCALE = 0.97;
+const SCALE_WHILE_PRESSED = 0.97;
 const DISABLED_OPACITY = 0.45;
-const SPRING = { duration: 180, dampingRatio: 0.8 };
+const SCALE_SPRING_CONFIG = { duration: 180, dampingRatio: 0.8 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -20,9 +20,9 @@ export function SpringPressable({ style, onPressOut, ...props }: SpringPressable
     <AnimatedPressable
       role="button"
       {...props}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
+      onPressIn={() => scale.set(withSpring(SCALE_WHILE_PRESSED, SCALE_SPRING_CONFIG))}
       onPressOut={(event) => {
-        scale.set(withSpring(1, SPRING));
+        scale.set(withSpring(1, SCALE_SPRING_CONFIG));
         onPressOut?.(event);
       }}
       style={[style, props.disabled && { opacity: DISABLED_OPACITY }, animatedStyle]}

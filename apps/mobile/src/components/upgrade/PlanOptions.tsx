@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PLAN_LABELS } from "../../formatting/labels";
+import { PLUS_PLAN_LABELS } from "../../formatting/labels";
 import type { Product } from "../../services/billing";
 import { RadioCard, RadioGroup, Text } from "../ui";
 import { describeProduct } from "./describeProduct";
@@ -21,7 +21,7 @@ export function PlanOptions({ products, selectedProduct, onSelect }: PlanOptions
           <RadioCard key={product.id} isChecked={product.id === selectedProduct.id} onPress={() => onSelect(product)}>
             <View style={styles.row}>
               <View>
-                <Text variant="bodyStrong">{PLAN_LABELS[product.plan]}</Text>
+                <Text variant="bodyStrong">{PLUS_PLAN_LABELS[product.plan]}</Text>
                 <Text variant="small" color={product.trialDays === null ? "textSecondary" : "accentText"}>
                   {note}
                 </Text>

@@ -1,7 +1,7 @@
 import type { Plan } from "@lampway/core";
 import type { ReactNode } from "react";
 
-import { PLAN_LABELS } from "../../formatting/labels";
+import { PLUS_PLAN_LABELS } from "../../formatting/labels";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useManageSubscription } from "../../hooks/useSubscription";
 import { LandscapeScreen } from "../artwork/LandscapeScreen";
@@ -16,7 +16,7 @@ export function PlusConfirmation({ plan }: { plan: Plan }): ReactNode {
     <LandscapeScreen
       palette="sunrise"
       groundClearance={96}
-      header={<NavigationBar action="close" title={`${PLAN_LABELS[plan]} plan`} onPress={closeScreen} />}
+      header={<NavigationBar action="close" title={`${PLUS_PLAN_LABELS[plan]} plan`} onPress={closeScreen} />}
       footer={
         <>
           <Button label="Done" onPress={closeScreen} />

@@ -10,8 +10,8 @@ import { QuarterRing } from "../artwork/QuarterRing";
 import { SkySizeContext } from "../artwork/SkyScrollView";
 import { Text } from "../ui";
 
-const MIN_RING_SIZE = 180;
-const MAX_RING_SIZE = 280;
+const MIN_RING_DIAMETER = 180;
+const MAX_RING_DIAMETER = 280;
 const CAPTION_HEIGHT = 88;
 const MAX_FOUR_DIGIT_COUNT = 9_999;
 
@@ -27,7 +27,7 @@ export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): Rea
   const today = useToday((day) => day);
   const sessionSteps = useAppStore("walks", (state) => state.activeWalk?.session.sessionSteps ?? 0);
   const nextMilestone = useNextMilestone();
-  const size = Math.min(Math.max(use(SkySizeContext).height - CAPTION_HEIGHT, MIN_RING_SIZE), MAX_RING_SIZE);
+  const size = Math.min(Math.max(use(SkySizeContext).height - CAPTION_HEIGHT, MIN_RING_DIAMETER), MAX_RING_DIAMETER);
   const countFontSize = size * (sessionSteps > MAX_FOUR_DIGIT_COUNT ? 0.2 : 0.243);
   const nextVerseLabel = nextMilestone
     ? `Next verse at ${formatNumber(nextMilestone.thresholdSteps)}`

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDateWithWeekday } from "../../formatting/dates";
-import { formatDuration, formatNumber } from "../../formatting/numbers";
+import { formatWalkDuration, formatNumber } from "../../formatting/numbers";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useShowToast } from "../../hooks/useShowToast";
@@ -70,7 +70,7 @@ export function WalkSummary({ session }: { session: WalkSession }): ReactNode {
       <LandscapeHeader overline={formatDateWithWeekday(session.date)} title="Walk complete" />
       <MetricRow
         metrics={[
-          { label: "Time", value: formatDuration(session.durationMs) },
+          { label: "Time", value: formatWalkDuration(session.durationMs) },
           { label: "Steps", value: formatNumber(session.sessionSteps) },
           { label: "Verses", value: formatNumber(verses.length) },
         ]}

@@ -14,7 +14,7 @@ interface SoundPlayer {
 export function createSoundPlayer(assetId: number, { isLooping }: { isLooping: boolean }): SoundPlayer {
   let player: AudioPlayer | null = null;
 
-  function release(): void {
+  function releasePlayer(): void {
     player?.pause();
     // `remove` only unregisters the player from expo-audio; `release` frees it.
     player?.remove();
@@ -27,7 +27,7 @@ export function createSoundPlayer(assetId: number, { isLooping }: { isLooping: b
     const loadedPlayer = createAudioPlayer(assetId, { keepAudioSessionActive: true });
     loadedPlayer.loop = isLooping;
     loadedPlayer.addListener("playbackStatusUpdate", ({ didJustFinish }) => {
-      if (didJustFinish && loadedPlayer === player) release();
+      if (didJustFinish && loadedPlayer === player) releasePlayer();
     });
     return loadedPlayer;
   }
@@ -38,6 +38,6 @@ export function createSoundPlayer(assetId: number, { isLooping }: { isLooping: b
       player.play();
     },
     pause: () => player?.pause(),
-    release,
+    release: releasePlayer,
   };
 }

@@ -4,7 +4,7 @@ import type { AppStoreBillingModule, AppStoreProduct, AppStoreTransaction } from
 import type { Clock } from "../../services/clock";
 import type { Logger } from "../../services/services";
 import { parsePeriodDays } from "./parsePeriodDays";
-import type { ActivePurchase, PurchaseOutcome, StoreClient } from "./storeClient";
+import type { ActivePurchase, StorePurchaseResult, StoreClient } from "./storeClient";
 
 function getTrialDays({ introductoryOffer }: AppStoreProduct): number | null {
   if (!introductoryOffer?.isEligible || !introductoryOffer.isFreeTrial) return null;
@@ -29,7 +29,7 @@ export function createAppStoreClient(nativeModule: AppStoreBillingModule, clock:
     return purchases;
   }
 
-  async function getTransactionOutcome(plan: Plan, transaction: AppStoreTransaction): Promise<PurchaseOutcome> {
+  async function getTransactionResult(plan: Plan, transaction: AppStoreTransaction): Promise<StorePurchaseResult> {
     const { verificationError, expirationTimeMs = null } = transaction;
     if (verificationError !== undefined) throw createVerificationError(transaction);
     if (expirationTimeMs === null || expirationTimeMs > clock.getTimeMs()) {
@@ -54,7 +54,7 @@ export function createAppStoreClient(nativeModule: AppStoreBillingModule, clock:
       const result = await nativeModule.purchaseAsync(PRODUCT_IDS[plan]);
       switch (result.outcome) {
         case "success":
-          return getTransactionOutcome(plan, result.transaction);
+          return getTransactionResult(plan, result.transaction);
         case "pending":
           return { status: "pending" };
         case "userCancelled":

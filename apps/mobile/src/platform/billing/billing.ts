@@ -65,9 +65,9 @@ export function createBilling(clock: Clock, logger: Logger): Billing {
       // The app's cached tier can be stale, and both stores would sell a second plan to someone who has Plus.
       const existingPurchase = await queryLongestPurchase();
       if (existingPurchase) return { status: "purchased", entitlement: createEntitlement(existingPurchase) };
-      const outcome = await storeClient.purchasePlan(plan);
-      if (outcome.status !== "purchased") return outcome;
-      return { status: "purchased", entitlement: createEntitlement(outcome.purchase) };
+      const result = await storeClient.purchasePlan(plan);
+      if (result.status !== "purchased") return result;
+      return { status: "purchased", entitlement: createEntitlement(result.purchase) };
     },
     async restore() {
       await storeClient.syncPurchases?.();

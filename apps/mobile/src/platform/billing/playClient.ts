@@ -15,7 +15,7 @@ import type { Clock } from "../../services/clock";
 import type { Logger } from "../../services/services";
 import { type PlayOffer, selectPlayOffer } from "./playOffer";
 import { estimateRenewalTimeMs } from "./playRenewal";
-import type { ActivePurchase, PurchaseOutcome, StoreClient } from "./storeClient";
+import type { ActivePurchase, StorePurchaseResult, StoreClient } from "./storeClient";
 
 const SUBSCRIPTIONS_URL = "https://play.google.com/store/account/subscriptions";
 
@@ -95,7 +95,7 @@ export function createPlayClient(nativeModule: PlayBillingModule, clock: Clock, 
     return { plan, expirationTimeMs: estimateRenewalTimeMs(plan, purchase.purchaseTimeMs, clock.getTimeMs()) };
   }
 
-  function getPurchaseOutcome(purchases: PlayPurchase[], plan: Plan): PurchaseOutcome {
+  function getPurchaseResult(purchases: PlayPurchase[], plan: Plan): StorePurchaseResult {
     const purchase = findActivePurchase(purchases, plan);
     if (purchase) return { status: "purchased", purchase };
     const isPending = findPurchase(purchases, plan)?.purchaseState === PlayPurchaseState.PENDING;
@@ -119,9 +119,9 @@ export function createPlayClient(nativeModule: PlayBillingModule, clock: Clock, 
       switch (result.responseCode) {
         case PlayResponseCode.OK:
           await Promise.all(result.purchases.map(acknowledgePurchase));
-          return getPurchaseOutcome(result.purchases, plan);
+          return getPurchaseResult(result.purchases, plan);
         case PlayResponseCode.ITEM_ALREADY_OWNED:
-          return getPurchaseOutcome(await queryPurchases(getProductType(plan)), plan);
+          return getPurchaseResult(await queryPurchases(getProductType(plan)), plan);
         case PlayResponseCode.USER_CANCELED:
           return { status: "cancelled" };
         // Play reports a declined payment as BILLING_UNAVAILABLE.

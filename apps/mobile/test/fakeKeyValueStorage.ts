@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "../src/services/keyValueStorage";
 
-export interface MemoryStorage extends KeyValueStorage {
+export interface FakeKeyValueStorage extends KeyValueStorage {
   entries: Map<string, string>;
   failReads: boolean;
   failWrites: boolean;
@@ -8,14 +8,14 @@ export interface MemoryStorage extends KeyValueStorage {
   writtenKeys: string[];
 }
 
-export function createMemoryStorage(initialEntries: Iterable<[string, string]> = []): MemoryStorage {
+export function createFakeKeyValueStorage(initialEntries: Iterable<[string, string]> = []): FakeKeyValueStorage {
   const entries = new Map(initialEntries);
 
   function assertAvailable(flag: "failReads" | "failWrites"): void {
     if (storage[flag]) throw new Error(`${flag} is true`);
   }
 
-  const storage: MemoryStorage = {
+  const storage: FakeKeyValueStorage = {
     entries,
     failReads: false,
     failWrites: false,

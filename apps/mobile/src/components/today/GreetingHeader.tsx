@@ -36,7 +36,7 @@ function StreakButton(): ReactNode {
   );
 }
 
-export function TodayHeader(): ReactNode {
+export function GreetingHeader(): ReactNode {
   const todayDate = useTodayDate();
   const hour = new Date(useCurrentTimeMs(GREETING_REFRESH_INTERVAL_MS)).getHours();
   return (
