@@ -1,5 +1,6 @@
 import {
   createFreeEntitlement,
+  createPlanEntitlement,
   formatTimestamp,
   getPlan,
   PLANS,
@@ -40,13 +41,7 @@ export function createFakeBilling(device: DeviceStore, clock: Clock): FakeBillin
     const nowMs = clock.getTimeMs();
     const lastCheckedAt = formatTimestamp(nowMs);
     if (purchase === null || nowMs >= (purchase.expiresAtMs ?? Infinity)) return createFreeEntitlement(lastCheckedAt);
-    return {
-      tier: "plus",
-      productId: PRODUCT_IDS[purchase.plan],
-      expiresAt: purchase.expiresAtMs === null ? null : formatTimestamp(purchase.expiresAtMs),
-      lifetime: purchase.plan === "lifetime",
-      lastCheckedAt,
-    };
+    return createPlanEntitlement(purchase.plan, purchase.expiresAtMs, lastCheckedAt);
   }
 
   function getTrialDays(plan: Plan): number | null {

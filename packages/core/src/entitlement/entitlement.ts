@@ -1,3 +1,5 @@
+import { formatTimestamp } from "../dates/localDate";
+
 const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 export type Tier = "free" | "plus";
@@ -24,6 +26,17 @@ export interface Entitlement {
 
 export function createFreeEntitlement(lastCheckedAt: string): Entitlement {
   return { tier: "free", productId: null, expiresAt: null, lifetime: false, lastCheckedAt };
+}
+
+/** `expirationTimeMs` is null for the lifetime plan. */
+export function createPlanEntitlement(plan: Plan, expirationTimeMs: number | null, lastCheckedAt: string): Entitlement {
+  return {
+    tier: "plus",
+    productId: PRODUCT_IDS[plan],
+    expiresAt: expirationTimeMs === null ? null : formatTimestamp(expirationTimeMs),
+    lifetime: plan === "lifetime",
+    lastCheckedAt,
+  };
 }
 
 export function getPlan(productId: string | null): Plan | null {

@@ -28,62 +28,52 @@ export function Onboarding(): ReactNode {
   const finishOnboarding = (): Promise<void> => settings.completeOnboarding(importedGoalSteps ?? goalSteps);
   useBackButton(showPreviousPage);
 
-  const header = showPreviousPage && <NavigationBar action="back" onPress={showPreviousPage} />;
   const dots = <PageDots pageIndex={pageIndex} pageCount={PAGES.length} />;
+
+  function renderSetupPage(content: ReactNode, buttons: ReactNode): ReactNode {
+    return (
+      <ScrollScreen
+        key={page}
+        header={showPreviousPage && <NavigationBar action="back" onPress={showPreviousPage} />}
+        footer={
+          <>
+            {dots}
+            {buttons}
+          </>
+        }
+      >
+        {content}
+      </ScrollScreen>
+    );
+  }
 
   switch (page) {
     case "goal":
-      return (
-        <ScrollScreen
-          key={page}
-          header={header}
-          footer={
-            <>
-              {dots}
-              <Button label="Continue" onPress={showNextPage} />
-            </>
-          }
-        >
+      return renderSetupPage(
+        <>
           <PageTitle title="Choose a daily goal" subtitle="Pick what suits you. You can change it later." />
           <GoalEditor value={goalSteps} onChange={setGoalSteps} />
           <Text variant="small" color="textSecondary" align="center">
             Two verses a day are always free.
           </Text>
-        </ScrollScreen>
+        </>,
+        <Button label="Continue" onPress={showNextPage} />,
       );
     case "motion":
-      return (
-        <ScrollScreen
-          key={page}
-          header={header}
-          footer={
-            <>
-              {dots}
-              <Button label="Continue" onPress={() => steps.requestPermission().then(showNextPage)} />
-            </>
-          }
-        >
-          <PermissionExplanation permission="motion" />
-        </ScrollScreen>
+      return renderSetupPage(
+        <PermissionExplanation permission="motion" />,
+        <Button label="Continue" onPress={() => steps.requestPermission().then(showNextPage)} />,
       );
     case "notifications":
-      return (
-        <ScrollScreen
-          key={page}
-          header={header}
-          footer={
-            <>
-              {dots}
-              <Button
-                label="Allow notifications"
-                onPress={() => notifications.requestPermission().then(finishOnboarding)}
-              />
-              <Button label="Not now" variant="plain" onPress={finishOnboarding} />
-            </>
-          }
-        >
-          <PermissionExplanation permission="notifications" />
-        </ScrollScreen>
+      return renderSetupPage(
+        <PermissionExplanation permission="notifications" />,
+        <>
+          <Button
+            label="Allow notifications"
+            onPress={() => notifications.requestPermission().then(finishOnboarding)}
+          />
+          <Button label="Not now" variant="plain" onPress={finishOnboarding} />
+        </>,
       );
     default:
       return (

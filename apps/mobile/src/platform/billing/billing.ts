@@ -1,4 +1,11 @@
-import { createFreeEntitlement, type Entitlement, formatTimestamp, getPlan, PRODUCT_IDS } from "@lampway/core";
+import {
+  createFreeEntitlement,
+  createPlanEntitlement,
+  type Entitlement,
+  formatTimestamp,
+  getPlan,
+  PRODUCT_IDS,
+} from "@lampway/core";
 
 import { appStoreBillingModule, playBillingModule } from "../../../modules/store-billing";
 import type { Billing } from "../../services/billing";
@@ -34,13 +41,7 @@ export function createBilling(clock: Clock, logger: Logger): Billing {
   function createEntitlement(purchase: ActivePurchase | null): Entitlement {
     const lastCheckedAt = formatTimestamp(clock.getTimeMs());
     if (purchase === null) return createFreeEntitlement(lastCheckedAt);
-    return {
-      tier: "plus",
-      productId: PRODUCT_IDS[purchase.plan],
-      expiresAt: purchase.expirationTimeMs === null ? null : formatTimestamp(purchase.expirationTimeMs),
-      lifetime: purchase.plan === "lifetime",
-      lastCheckedAt,
-    };
+    return createPlanEntitlement(purchase.plan, purchase.expirationTimeMs, lastCheckedAt);
   }
 
   async function queryLongestPurchase(): Promise<ActivePurchase | null> {
