@@ -7,10 +7,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { FailureScreen } from "../src/components/shell/FailureScreen";
 import { RootStack } from "../src/components/shell/RootStack";
+import { useAppFonts } from "../src/hooks/useAppFonts";
 import { useAppStore } from "../src/hooks/useAppStore";
 import { useRuntime } from "../src/providers/RuntimeProvider";
 import { useColors } from "../src/theme";
-import { useAppFonts } from "../src/theme/useAppFonts";
 
 /** Puts the tabs under a screen that a link opens, so that there is somewhere to go back to. */
 export const unstable_settings = { anchor: "(tabs)" };

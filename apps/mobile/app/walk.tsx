@@ -14,8 +14,14 @@ export default function WalkRoute(): ReactNode {
   const tier = useAppStore("entitlement", (state) => state.tier);
   const [endedSession, setEndedSession] = useState<WalkSession | null>(null);
 
+  function endWalk(): void {
+    const session = walk.endWalk();
+    // The second call of a double tap finds no walk in progress.
+    if (session !== null) setEndedSession(session);
+  }
+
   if (endedSession) return <WalkSummary session={endedSession} />;
-  if (phase) return <GuidedWalk phase={phase} onEnd={() => setEndedSession(walk.endWalk())} />;
+  if (phase) return <GuidedWalk phase={phase} onEnd={endWalk} />;
   // A link never starts a walk.
   return tier === "free" ? <Redirect href="/upgrade" /> : <ReturnToToday />;
 }

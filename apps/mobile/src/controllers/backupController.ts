@@ -25,7 +25,8 @@ export interface BackupController {
   exportBackup(): Promise<void>;
   /** Resolves to null when the user picks no file. */
   pickBackup(): Promise<BackupParseResult | null>;
-  importBackup(backup: Backup): Promise<void>;
+  /** Resolves to whether the merged records reached storage. */
+  importBackup(backup: Backup): Promise<boolean>;
 }
 
 export function createBackupController(
@@ -67,7 +68,7 @@ export function createBackupController(
     return parseBackup(await file.readBytes(), getCurrentLibrary(stores));
   }
 
-  async function importBackup(backup: Backup): Promise<void> {
+  async function importBackup(backup: Backup): Promise<boolean> {
     await persistence.loadAllMonths();
     await today.updateToday();
     replaceRecords(
@@ -79,7 +80,7 @@ export function createBackupController(
     );
     if (!stores.settings.getState().onboarded) stores.settings.setState({ ...backup.settings, onboarded: false });
     await today.updateToday();
-    await persistence.saveNow();
+    return persistence.saveNow();
   }
 
   return { exportBackup, pickBackup, importBackup };

@@ -3,7 +3,7 @@ import { createKeptVerse, createWalkSession, library } from "@lampway/core/test"
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "../renderApp";
-import { flushUpdates, pressButton, pressButtons, pressTab } from "../screenActions";
+import { flushUpdates, pressButton, pressButtons, pressRadio, pressTab } from "../screenActions";
 import { createMetDay, createTodayOptions } from "../screenFixtures";
 import { getButton, getHeading, getMetricValues, listMountedVerseIds, queryButton } from "../screenQueries";
 
@@ -103,6 +103,16 @@ describe("import in Settings", () => {
     await pressTab("Today");
     expect(getButton("Third seal, 6,000 steps, locked")).toBeVisible();
     expect(listMountedVerseIds(["matthew-11-28", "john-14-27", "psalm-119-105"])).toEqual(["matthew-11-28"]);
+  });
+
+  it("says that the import is unsaved while writes fail", async () => {
+    const app = await openSettings();
+    app.storage.failWrites = true;
+    await pressRadio("15s");
+
+    await importFile(app);
+
+    expect(screen.getByText("Your backup is imported, but isn’t saved yet. We’ll keep trying.")).toBeVisible();
   });
 
   it("offers the picker again when it is dismissed", async () => {

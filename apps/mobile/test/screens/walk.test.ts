@@ -169,6 +169,12 @@ describe("the end confirmation", () => {
     expect(getButton("Pause")).toBeVisible();
   });
 
+  it("opens the summary on a double tap", async () => {
+    await doublePressButton("End walk");
+
+    expect(getHeading("Walk complete")).toBeVisible();
+  });
+
   describeOnPlatform("android", () => {
     it("returns to the walk on the back button", async () => {
       await pressAndroidBack();

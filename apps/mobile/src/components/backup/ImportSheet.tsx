@@ -15,8 +15,10 @@ function BackupPreview({ backup }: { backup: Backup }): ReactNode {
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const { isRunning, hasFailed, runAction } = useAsyncAction("importBackup", async () => {
-    await runtime.backup.importBackup(backup);
-    showToast("Your backup is imported.");
+    const isSaved = await runtime.backup.importBackup(backup);
+    showToast(
+      isSaved ? "Your backup is imported." : "Your backup is imported, but isn’t saved yet. We’ll keep trying.",
+    );
     closeScreen();
   });
 

@@ -49,7 +49,9 @@ export function IntroPage({ topic, onSwipe, children }: IntroPageProps): ReactNo
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd((event) => onSwipe(event.translationX < 0 ? 1 : -1));
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) onSwipe(event.translationX < 0 ? 1 : -1);
+    });
 
   const footer = (
     <View style={[styles.footer, { paddingBottom }]}>
