@@ -4,7 +4,7 @@ import { rejectOnTimeout } from "../async/timeout";
 import type { AudioController } from "./audioController";
 import { speakText, type SpeechOutcome, type SpeechRequest } from "./speakText";
 
-/** Shorter than the chime, so a slow device query does not delay the first word. */
+/** Shorter than the chime, during which the voices are listed. A slow volume query delays the chime by this much. */
 const QUERY_TIMEOUT_MS = 800;
 const CHIME_TIMEOUT_MS = 1_200;
 
