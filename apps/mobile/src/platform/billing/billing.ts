@@ -4,7 +4,6 @@ import {
   type Entitlement,
   formatTimestamp,
   getPlan,
-  PRODUCT_IDS,
 } from "@lampway/core";
 
 import { appStoreBillingModule, playBillingModule } from "../../../modules/store-billing";
