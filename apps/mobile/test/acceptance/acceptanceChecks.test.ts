@@ -232,7 +232,9 @@ describe("check 12: a confirmed reset with kept verses", () => {
   async function resetAllData() {
     const app = await renderApp({ ...createTodayOptions(2100), keptVerses: [createKeptVerse()] });
     await pressTab("Settings");
-    await pressButtons("Reset all data", "Reset everything");
+    await pressButton("Reset all data");
+    await advanceTime(1000);
+    await pressButton("Reset everything");
     return app;
   }
 

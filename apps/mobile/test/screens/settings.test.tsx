@@ -231,7 +231,9 @@ describe("reset", () => {
     const app = await openSettings();
     app.storage.failWrites = true;
 
-    await pressButtons("Reset all data", "Reset everything");
+    await pressButton("Reset all data");
+    await advanceTime(1000);
+    await pressButton("Reset everything");
 
     expect(screen.getByText("We couldn’t erase your data")).toBeVisible();
   });
@@ -262,4 +264,14 @@ describe("about", () => {
 
     expect(screen.getByText("Lampway version 1.0.0")).toBeVisible();
   });
+});
+
+it("ignores a confirmation of Reset that comes as fast as a double tap", async () => {
+  await renderApp({ initialUrl: "/settings" });
+  await pressButton("Reset all data");
+  await advanceTime(300);
+
+  await pressButton("Reset everything");
+
+  expect(getHeading("Reset all data?")).toBeVisible();
 });

@@ -1,13 +1,20 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCloseScreen } from "../../hooks/useCloseScreen";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { Banner, Button, Sheet, TriangleAlertIcon } from "../ui";
 
+/** The sheet opens under the finger, so without a delay a double tap on the Settings row would confirm. */
+const CONFIRMATION_DELAY_MS = 600;
+
 export function ResetSheet(): ReactNode {
+  const { resetAllData, services } = useRuntime();
   const closeScreen = useCloseScreen();
-  const { isRunning, hasFailed, runAction } = useAsyncAction("resetAllData", useRuntime().resetAllData);
+  const { isRunning, hasFailed, runAction } = useAsyncAction("resetAllData", resetAllData);
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => services.clock.startTimer(CONFIRMATION_DELAY_MS, () => setCanConfirm(true)), [services]);
 
   return (
     <Sheet
@@ -16,7 +23,7 @@ export function ResetSheet(): ReactNode {
       onClose={closeScreen}
     >
       {hasFailed && <Banner icon={TriangleAlertIcon} title="We couldn’t erase your data" message="Please try again." />}
-      <Button label="Reset everything" variant="danger" isBusy={isRunning} onPress={runAction} />
+      <Button label="Reset everything" variant="danger" disabled={!canConfirm} isBusy={isRunning} onPress={runAction} />
       <Button label="Cancel" variant="secondary" onPress={closeScreen} />
     </Sheet>
   );
