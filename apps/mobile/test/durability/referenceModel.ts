@@ -2,6 +2,7 @@
 
 export const DAY_MS = 86_400_000;
 const GRACE_PERIOD_MS = 3 * DAY_MS;
+const WALK_TIMEOUT_MS = 3 * 3_600_000;
 const PEDOMETER_HISTORY_DAYS = 7;
 /** Captured before fake timers replace it with a much slower class. */
 const NativeDate = Date;
@@ -24,6 +25,8 @@ export interface Model {
   /** The expiry in the store's latest answer. */
   plusExpiryMs: number;
   walkState: "none" | "running" | "paused";
+  /** When the walk last started, resumed or counted a step. */
+  walkActivityMs: number;
 }
 
 function getLocalDayNumber(timestampMs: number): number {
@@ -45,6 +48,7 @@ export function createModel(goalSteps: number): Model {
     keptVerseIds: new Set(),
     plusExpiryMs: -Infinity,
     walkState: "none",
+    walkActivityMs: 0,
   };
 }
 
@@ -79,6 +83,7 @@ export function synchronizeModel(
   stepSamples: readonly { timestampMs: number; stepCount: number }[],
 ): void {
   model.today = getLocalDayNumber(Date.now());
+  if (Date.now() - model.walkActivityMs >= WALK_TIMEOUT_MS) model.walkState = "none";
   const totals = new Map<number, number>();
   for (const { timestampMs, stepCount } of stepSamples) {
     const dayNumber = getLocalDayNumber(timestampMs);
@@ -89,6 +94,7 @@ export function synchronizeModel(
   for (const [dayNumber, total] of totals) {
     if (dayNumber < firstDay) continue;
     const day = ensureDay(model, dayNumber);
+    if (model.walkState === "running" && total > day.steps) model.walkActivityMs = Date.now();
     day.steps = Math.max(day.steps, total);
   }
 

@@ -56,9 +56,14 @@ export async function buyPlan(simulation: Simulation): Promise<void> {
   if (app.device.getState().billingMode === "succeed") applyStoreAnswer(simulation);
 }
 
+function runModelWalk(model: Simulation["model"]): void {
+  model.walkState = "running";
+  model.walkActivityMs = Date.now();
+}
+
 export async function beginWalk({ app, model }: Simulation): Promise<void> {
   await app.runtime.walk.beginWalk();
-  if (model.walkState === "none" && hasPlus(model)) model.walkState = "running";
+  if (model.walkState === "none" && hasPlus(model)) runModelWalk(model);
 }
 
 export function pauseWalk({ app, model }: Simulation): void {
@@ -69,7 +74,7 @@ export function pauseWalk({ app, model }: Simulation): void {
 export async function resumeWalk(simulation: Simulation): Promise<void> {
   const { app, model } = simulation;
   await app.runtime.walk.resumeWalk();
-  if (model.walkState === "paused") model.walkState = "running";
+  if (model.walkState === "paused") runModelWalk(model);
   await advanceSimulation(simulation, app.stepSource.walkPollIntervalMs);
 }
 

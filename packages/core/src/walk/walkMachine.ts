@@ -4,7 +4,7 @@ import { getUnsealedVerses, isSameMilestone, type UnsealedVerse } from "../days/
 import { closeWalkSession, type WalkSession } from "./walkSession";
 
 const INACTIVITY_TIMEOUT_MS = 30 * 60 * 1000;
-/** A paused walk suppresses automatic readings, so one left from another date ends after this long without a step. */
+/** A paused walk suppresses automatic readings, so a forgotten one ends after this long without a step. */
 const ABANDONMENT_TIMEOUT_MS = 3 * 60 * 60 * 1000;
 
 export type PauseCause = "user" | "interruption" | "headphonesRemoved" | "inactivity" | "audioFailure";
@@ -79,7 +79,7 @@ function applyDayUpdate(walk: Walk, day: DayRecord, nowMs: number): Walk {
     return { ...walk, day, session, lastStepAtMs: nowMs };
   }
   const inactiveMs = nowMs - walk.lastStepAtMs;
-  if (day.date !== walk.session.date && inactiveMs >= ABANDONMENT_TIMEOUT_MS) return endWalk(walk);
+  if (inactiveMs >= ABANDONMENT_TIMEOUT_MS) return endWalk(walk);
   return inactiveMs >= INACTIVITY_TIMEOUT_MS ? pauseWalk({ ...walk, day }, "inactivity") : { ...walk, day };
 }
 
