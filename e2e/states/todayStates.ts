@@ -26,7 +26,12 @@ export const TODAY_STATES: ScreenStates = {
   "today-no-steps": (app) => app.openScenario("free"),
   "today-under-way": async (app) => {
     await app.openScenario("month");
-    await app.unsealAndReturn(5280);
+    await app.addSteps(3240);
+    await app.expectText("Replay");
+    await app.pressButton("Close");
+    await app.addSteps(2040);
+    await app.expectText("Replay");
+    await app.pressButton("Close");
   },
   "today-free-verses-used": (app) => walkOnFreeTier(app, 6100),
   "today-goal-met": (app) => walkOnFreeTier(app, 8412),

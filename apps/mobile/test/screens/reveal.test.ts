@@ -26,6 +26,24 @@ async function openFirstSeal() {
 }
 
 describe("a seal reached by walking", () => {
+  it("reads no further verse after Close", async () => {
+    const app = await unsealByWalking(4010);
+
+    await pressButton("Close");
+    await advanceTime(2 * READING_DURATION_MS);
+
+    expect(listSpokenIndexes(app)).toEqual([1]);
+  });
+
+  it("is marked on Today while its verse has not been heard", async () => {
+    await unsealByWalking(4010);
+    await advanceTime(SPEECH_DURATION_MS);
+
+    await pressButton("Close");
+
+    expect(screen.getByHintText("Not heard yet")).toHaveAccessibleName(/^Second seal/);
+  });
+
   it("opens its verse", async () => {
     await unsealByWalking(2010);
 

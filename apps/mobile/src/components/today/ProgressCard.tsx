@@ -55,6 +55,9 @@ function StepRing(): ReactNode {
 function TodaySeals(): ReactNode {
   const { stores } = useRuntime();
   const milestones = useMilestones();
+  const unheardIndexes = useToday((today) =>
+    today.milestones.filter((record) => record.unsealedAt !== null && !record.spoken).map((record) => record.index),
+  );
   const showToast = useShowToast();
   const { isShort } = useScreenSize();
 
@@ -70,7 +73,14 @@ function TodaySeals(): ReactNode {
     );
   }
 
-  return <SealRow milestones={milestones} sealSize={isShort ? 44 : 54} onPress={openMilestone} />;
+  return (
+    <SealRow
+      milestones={milestones}
+      unheardIndexes={unheardIndexes}
+      sealSize={isShort ? 44 : 54}
+      onPress={openMilestone}
+    />
+  );
 }
 
 export function ProgressCard(): ReactNode {
