@@ -203,4 +203,12 @@ describe("the verse for now", () => {
 
     expect(screen.queryByText("A verse for now")).toBeNull();
   });
+
+  it("is replaced by an explanation when no verse fits the mood", async () => {
+    await renderApp(createTodayOptions(4100));
+
+    await saveMood("Joyful");
+
+    expect(screen.getByText(/^None of your verses fits this mood yet/)).toBeVisible();
+  });
 });

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useToday } from "../../hooks/useToday";
+import { useNextMilestone, useToday } from "../../hooks/useToday";
 import { useVersePlayback } from "../../hooks/useVersePlayback";
 import { useKeptVerses, useUnsealedVerses, useVerseLibrary } from "../../hooks/useVerses";
 import { getVersePath } from "../../navigation";
@@ -40,17 +40,20 @@ function VerseCard({ verse, isForNow }: { verse: UnsealedVerse; isForNow: boolea
   );
 }
 
-function SealedVerseCard({ hasMood }: { hasMood: boolean }): ReactNode {
+function getHint(hasMood: boolean, hasSealedVerse: boolean): string {
+  if (!hasMood) return "Say how you feel, and today’s verses will be chosen to suit.";
+  if (hasSealedVerse) return "Your verses are chosen. Each is read aloud as its seal opens.";
+  return "None of your verses fits this mood yet. Check in before tomorrow’s walk, and the next ones will.";
+}
+
+function HintCard({ hasMood }: { hasMood: boolean }): ReactNode {
+  const hasSealedVerse = useNextMilestone() !== undefined;
   return (
-    <Card style={styles.sealedCard}>
+    <Card style={styles.hintCard}>
       <Text variant="label" color="accentText">
         Along today’s way
       </Text>
-      <Text color="textSecondary">
-        {hasMood
-          ? "Your verses are chosen. Each is read aloud as its seal opens."
-          : "Say how you feel, and today’s verses will be chosen to suit."}
-      </Text>
+      <Text color="textSecondary">{getHint(hasMood, hasSealedVerse)}</Text>
     </Card>
   );
 }
@@ -64,10 +67,11 @@ export function TodayVerses(): ReactNode {
     library: useVerseLibrary(),
   });
   const latestVerse = getUnsealedVerses(today).at(-1);
+  const hasMood = today.mood !== null;
 
-  if (!verseForNow && !latestVerse) return <SealedVerseCard hasMood={today.mood !== null} />;
   return (
     <>
+      {!verseForNow && (hasMood || !latestVerse) && <HintCard hasMood={hasMood} />}
       {verseForNow && <VerseCard verse={verseForNow} isForNow />}
       {latestVerse && latestVerse.verseId !== verseForNow?.verseId && (
         <VerseCard verse={latestVerse} isForNow={false} />
@@ -78,7 +82,7 @@ export function TodayVerses(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  sealedCard: { gap: spacing.xs },
+  hintCard: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   text: { flex: 1 },
 });
