@@ -176,3 +176,14 @@ describe("a notification tap", () => {
     expect(getNavigationRequest(app)).toEqual({ screen: "today" });
   });
 });
+
+it("withdraws the offer to hear a verse on the next day", async () => {
+  const app = await launchApp({ device: { speechMode: "muted" } });
+  app.stepSource.addSteps(2000);
+  await flushPromises();
+  expect(app.runtime.stores.playback.getState().unheard).not.toBeNull();
+
+  await reopenApp(app, "2027-01-10T09:00");
+
+  expect(app.runtime.stores.playback.getState().unheard).toBeNull();
+});

@@ -41,6 +41,7 @@ export function createAutoplayController(
   }
 
   function deliverPendingVerses(commit: DayCommit): void {
+    if (commit.hasDateChanged) playback.dismissUnheard();
     const pendingVerses = getAutoplayPendingVerses(commit.today);
     if (pendingVerses.length === 0) return;
 

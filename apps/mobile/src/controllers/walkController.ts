@@ -80,6 +80,7 @@ export function createWalkController(
       case "paused":
       case "ended":
         playback.stopPlayback();
+        playback.dismissUnheard();
         audio.releaseAudio("walk");
         audio.stopBackgroundSession();
         return null;

@@ -241,3 +241,26 @@ describe("the summary", () => {
     });
   });
 });
+
+describe("device faults", () => {
+  it("says that steps are unavailable after motion permission is revoked", async () => {
+    const app = await startWalk(0);
+    await setInForeground(app, false);
+
+    app.device.setState({ motionStatus: "denied" });
+    await setInForeground(app, true);
+
+    expect(screen.getByText("Steps unavailable — enable in Settings")).toBeVisible();
+  });
+
+  it("does not carry Tap to hear into the summary", async () => {
+    const app = await startWalk(0);
+    app.device.setState({ speechMode: "muted" });
+    await addSteps(app, 2000);
+    expect(getButton("Tap to hear")).toBeVisible();
+
+    await pressButtons("End", "End walk");
+
+    expect(queryButton("Tap to hear")).toBeNull();
+  });
+});

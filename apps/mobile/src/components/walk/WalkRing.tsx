@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { formatNumber } from "../../formatting/numbers";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useNextMilestone, useToday } from "../../hooks/useToday";
+import { canCountSteps } from "../../services/stepSource";
 import { FIXED_SHAPE_MAX_FONT_SCALE } from "../../theme";
 import { QuarterRing } from "../artwork/QuarterRing";
 import { SkySizeContext } from "../artwork/SkyScrollView";
@@ -26,12 +27,16 @@ const PAUSE_MESSAGES: Record<PauseCause, string> = {
 export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): ReactNode {
   const today = useToday((day) => day);
   const sessionSteps = useAppStore("walks", (state) => state.activeWalk?.session.sessionSteps ?? 0);
+  const isCounting = useAppStore("status", (state) => canCountSteps(state.stepSourceStatus));
   const nextMilestone = useNextMilestone();
   const size = Math.min(Math.max(use(SkySizeContext).height - CAPTION_HEIGHT, MIN_RING_DIAMETER), MAX_RING_DIAMETER);
   const countFontSize = size * (sessionSteps > MAX_FOUR_DIGIT_COUNT ? 0.2 : 0.243);
   const nextVerseLabel = nextMilestone
     ? `Next verse at ${formatNumber(nextMilestone.thresholdSteps)}`
     : "All four verses heard";
+  const progressLabel = isCounting
+    ? `${formatNumber(today.steps)} of ${formatNumber(today.goalSteps)} today`
+    : "Steps unavailable — enable in Settings";
 
   return (
     <>
@@ -54,9 +59,7 @@ export function WalkRing({ pauseCause }: { pauseCause: PauseCause | null }): Rea
           {pauseCause ? "Paused" : nextVerseLabel}
         </Text>
         <Text color="textSecondary" align="center">
-          {pauseCause
-            ? PAUSE_MESSAGES[pauseCause]
-            : `${formatNumber(today.steps)} of ${formatNumber(today.goalSteps)} today`}
+          {pauseCause ? PAUSE_MESSAGES[pauseCause] : progressLabel}
         </Text>
       </View>
     </>
