@@ -1,10 +1,10 @@
 import { createLogger } from "./logger";
 
 it("names the failed operation in the console", () => {
-  const writeError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const writeWarning = jest.spyOn(console, "warn").mockImplementation(() => {});
   const error = new Error("Disk full");
 
   createLogger().logError("storage.write", error);
 
-  expect(writeError).toHaveBeenCalledWith("Lampway: storage.write failed", error);
+  expect(writeWarning).toHaveBeenCalledWith("Lampway: storage.write failed", error);
 });
