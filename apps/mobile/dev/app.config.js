@@ -8,5 +8,6 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
+  extra: { router: { sitemap: false } },
   web: { output: "single", favicon: "../assets/images/icon.png" },
 };

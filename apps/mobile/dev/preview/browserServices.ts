@@ -1,3 +1,5 @@
+import type { Day } from "date-fns";
+
 import { createLogger } from "../../src/platform/logger";
 import { createRandomSource } from "../../src/platform/randomSource";
 import { createSharing } from "../../src/platform/sharing";
@@ -31,6 +33,14 @@ export function createBrowserSpeechEngine(device: DeviceStore): SpeechEngine {
   };
 }
 
+/** expo-localization reads the `weekInfo` property, which browsers have replaced with this method. Sunday is 7 there. */
+function getFirstWeekday(): Day {
+  const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
+    new Intl.DateTimeFormat().resolvedOptions().locale,
+  );
+  return ((locale.getWeekInfo?.().firstDay ?? 7) % 7) as Day;
+}
+
 type BrowserServices = Pick<
   Services,
   "audioSession" | "fileTransfer" | "logger" | "random" | "sharing" | "system" | "TimePicker"
@@ -50,7 +60,7 @@ export function createBrowserServices({ audioSession, sharing }: StandIns, log: 
     logger: createLogger(),
     random: createRandomSource(),
     sharing: { ...sharing, copyText: createSharing().copyText },
-    system: { ...createSystemInfo(), openSettings: async () => log.addEvent("openSettings") },
+    system: { ...createSystemInfo(), getFirstWeekday, openSettings: async () => log.addEvent("openSettings") },
     TimePicker: BrowserTimePicker,
   };
 }

@@ -1,3 +1,5 @@
+import { isValidStepCount } from "@lampway/core";
+
 import type { Clock } from "../../src/services/clock";
 import { canCountSteps, type StepSource } from "../../src/services/stepSource";
 import type { DeviceStore } from "./deviceState";
@@ -37,8 +39,8 @@ export function createFakeStepSource(device: DeviceStore, clock: Clock): FakeSte
     watchCounter: counter.addListener,
     addSteps(stepCount, timestampMs) {
       const { stepSamples, counterValue } = device.getState();
-      // A count that is not a number of steps is a faulty live reading, which history does not record.
-      if (Number.isInteger(stepCount) && stepCount >= 0) {
+      // A count that nobody can walk is a faulty live reading, which history does not record.
+      if (isValidStepCount(stepCount)) {
         device.setState({
           stepSamples: [...stepSamples, { timestampMs: timestampMs ?? clock.getTimeMs(), stepCount }],
         });
