@@ -18,11 +18,13 @@ export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 export const UNKNOWN_VERSE_MESSAGE = "verseId is not in the verse library";
 
 function createNumberEnumSchema<T extends number>(values: readonly T[]): Schema<T> {
-  return z.custom<T>((candidate) => values.some((value) => value === candidate));
+  const members: Record<`value${number}`, T> = Object.fromEntries(values.map((value) => [`value${value}`, value]));
+  return z.nativeEnum(members);
 }
 
 const date = z.string().date();
-const timestamp = z.string().datetime({ offset: true });
+// `datetime()` compiles this pattern again for every value, which slows a launch that reads many kept verses.
+const timestamp = z.string().regex(z.datetimeRegex({ offset: true }));
 const count = z.number().int().nonnegative();
 const goalSteps = z.number().refine(isValidGoal);
 const mood = z.enum(MOODS).nullable();
