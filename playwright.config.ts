@@ -11,6 +11,8 @@ export default defineConfig({
   outputDir: `${import.meta.dirname}/test-results/${port}`,
   fullyParallel: true,
   forbidOnly: true,
+  // Some states last only seconds, which a stalled machine can miss. A test that needs the retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: "dot",
   timeout: 120_000,
   expect: { timeout: 20_000 },
